@@ -1,0 +1,6 @@
+export * from "./clock";
+export * from "./crypto";
+export * from "./memoryStorage";
+export * from "./nodeStyleCrypto";
+export * from "./sealing";
+export * from "./storage";

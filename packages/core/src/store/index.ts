@@ -1,0 +1,12 @@
+export * from "./intake";
+export { isNewerName } from "./names";
+export type { PhotoProgress } from "./partialPhotos";
+export type { Photo, PhotoChunk, PhotoOutcome } from "./photos";
+export { MAX_HOPS } from "./postEntry";
+export type { Origin, PostEntry, SyncState } from "./postEntry";
+export type { Room } from "./rooms";
+export type { SafetyUpdate } from "./safetyUpdates";
+export * from "./store";
+export * from "./table";
+export * from "./timeline";
+export * from "./vault";
