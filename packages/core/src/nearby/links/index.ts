@@ -1,0 +1,3 @@
+export type { Silence, Transport } from "./abilities";
+export * from "./nearbyState";
+export * from "./radioPorts";
