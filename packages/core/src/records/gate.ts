@@ -18,6 +18,8 @@ export type Verified<Kind extends RecordKind = RecordKind> = {
     kind: K;
     id: string;
     body: Body<K>;
+    /** The key under which the signature holds. */
+    signer: string;
     record: SignedRecord;
   };
 }[Kind];
@@ -88,21 +90,19 @@ export function createGate(
 
   return {
     async check(records) {
-      const checks: SignatureCheck[] = [];
-      const owners: number[] = [];
+      const checks: (SignatureCheck & { index: number; signer: string })[] = [];
       const readings = records.map((record, index): Reading => {
         const reading = read(record);
         if ("reason" in reading) return reading;
-        const keys = signersOf(reading.body).map(fromBase64);
-        if (keys.some(isWeakPoint))
-          return { reason: "the key is a weak one that anyone could sign for" };
-        for (const publicKey of keys) {
-          checks.push({
-            publicKey,
-            message: record.signed,
-            signature: record.signature,
-          });
-          owners.push(index);
+        const { signed: message, signature } = record;
+        for (const signer of signersOf(reading.body)) {
+          const publicKey = fromBase64(signer);
+          if (isWeakPoint(publicKey)) {
+            return {
+              reason: "the key is a weak one that anyone could sign for",
+            };
+          }
+          checks.push({ publicKey, message, signature, index, signer });
         }
         return reading;
       });
@@ -111,21 +111,20 @@ export function createGate(
         crypto.ed25519Verify(checks),
         Promise.all(records.map(({ signed }) => crypto.contentHash(signed))),
       ]);
-      const validlySigned = new Set(owners.filter((_, i) => verdicts[i]));
+      const signers = new Map<number, string>();
+      checks.forEach(({ index, signer }, i) => {
+        if (verdicts[i]) signers.set(index, signer);
+      });
 
       return readings.map((reading, index) => {
         const id = toHex(hashes[index]!);
         if ("reason" in reading)
           return { ok: false, id, reason: reading.reason };
         const { kind, body } = reading;
-        if (validlySigned.has(index)) {
-          return {
-            ok: true,
-            id,
-            kind,
-            body,
-            record: records[index],
-          } as Verified;
+        const signer = signers.get(index);
+        if (signer) {
+          const record = records[index];
+          return { ok: true, id, kind, body, signer, record } as Verified;
         }
         const reason =
           kind === "safety"
