@@ -1,3 +1,4 @@
+export { abilitiesUnder } from "./abilities";
 export type { Silence, Transport } from "./abilities";
 export * from "./nearbyState";
 export * from "./radioPorts";

@@ -1,0 +1,2 @@
+export { Air } from "./air/air";
+export type { Point, Radio, RadioOptions } from "./air/radio";
