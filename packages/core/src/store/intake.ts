@@ -119,7 +119,10 @@ export class Intake {
     // A takedown lands before its target, and a name before its posts.
     return [
       ...(await store.safety.add(updates)).map(as("safety")),
-      ...(await store.names.add(names)).map(as("name")),
+      ...(await store.names.add(names)).map(({ id, signer }) => ({
+        ...as("name")(id),
+        authorKey: signer,
+      })),
       ...(await store.rooms.add(rooms)).map(as("room")),
       ...(await store.posts.add(posts)).map(({ id }) => as("post")(id)),
     ];

@@ -44,14 +44,15 @@ export class Names {
     return name && recordFromJson(name);
   }
 
-  /** Resolves to the ids of those that were news. */
-  async add(names: readonly Verified<"name">[]): Promise<string[]> {
+  /** Resolves to those that were news. */
+  async add(names: readonly Verified<"name">[]): Promise<Verified<"name">[]> {
     if (names.length === 0) return [];
     if (this.table.keys().size + names.length > this.options.cap)
       await this.dropUnneeded();
     const newest = new Map<string, StoredName>();
-    const accepted: string[] = [];
-    for (const { id, body, record } of names) {
+    const accepted: Verified<"name">[] = [];
+    for (const name of names) {
+      const { id, body, record } = name;
       const { authorKey, displayName, updatedAt } = body;
       if (
         !isNewerName(
@@ -66,7 +67,7 @@ export class Names {
         updatedAt,
         ...recordToJson(record),
       });
-      accepted.push(id);
+      accepted.push(name);
     }
     await this.table.change([...newest]);
     return accepted;

@@ -24,6 +24,8 @@ export interface NewItem {
   kind: "post" | "name" | "room" | "safety" | "photo";
   /** A record's id, or a photo's hash. */
   id: string;
+  /** Whose name it is, for a name. */
+  authorKey?: string;
 }
 
 export type Topic =
