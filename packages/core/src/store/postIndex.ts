@@ -44,8 +44,8 @@ export class PostIndex {
    */
   async commit(
     changes: SlotChanges,
-    before: Write[] = [],
-    after: Write[] = [],
+    before: Write[],
+    after: Write[],
   ): Promise<void> {
     const pages = new Set(
       [...changes.keys()].map((slot) => Math.floor(slot / PAGE_SLOTS)),

@@ -1,9 +1,8 @@
 import pLimit from "p-limit";
 import { packRecord, unpackRecord } from "../records";
-import { evictionOrder } from "./eviction";
+import { PostCap } from "./postCap";
 import { tombstoneOf } from "./postEntry";
 import { PostIndex } from "./postIndex";
-import { WINDOW_MS } from "./timeline";
 import type { Write } from "../ports";
 import type { SignedRecord, Verified } from "../records";
 import type { Origin, PostEntry, PostMarks } from "./postEntry";
@@ -37,10 +36,7 @@ export class Posts {
   private readonly index: PostIndex;
   private readonly byPhoto = new Map<string, Set<PostEntry>>();
   private readonly inTurn = pLimit(1);
-  private heldCount = 0;
-  /** Chosen ahead in bulk, so that storing at the cap needs no scan. */
-  private nextVictims: PostEntry[] = [];
-  private protectedCount = 0;
+  private readonly cap: PostCap;
 
   constructor(
     private readonly vault: Vault,
@@ -48,9 +44,10 @@ export class Posts {
     private readonly options: PostsOptions,
   ) {
     this.index = new PostIndex(vault);
-    this.index.byId.forEach((entry) => {
-      if (entry.state === "held") this.track(entry);
-    });
+    this.index.byId.forEach((entry) => this.trackPhoto(entry));
+    this.cap = new PostCap(this.index.byId, timeline, options.cap, (post) =>
+      this.isOwn(post),
+    );
   }
 
   /** Tombstones too. Entries are live: they change as the store does. */
@@ -78,8 +75,8 @@ export class Posts {
     return this.byPhoto.keys();
   }
 
-  isOwn(entry: Readonly<PostEntry>): boolean {
-    return entry.authorKey === this.options.ownKey();
+  isOwn(post: { authorKey: string }): boolean {
+    return post.authorKey === this.options.ownKey();
   }
 
   ageOf(entry: { bornAt: number }): number {
@@ -99,7 +96,8 @@ export class Posts {
       const fresh = this.newAmong(incoming);
       if (fresh.length === 0) return [];
       const changes: SlotChanges = new Map();
-      const victims = this.makeRoom(fresh.length, changes);
+      const others = fresh.filter(({ post }) => !this.isOwn(post.body));
+      const victims = this.cap.makeRoom(others.length, changes);
       const slots = this.index.nextSlots(fresh.length).values();
       const now = this.timeline.now();
       const bodies = [this.timeline.checkpoint()];
@@ -109,11 +107,8 @@ export class Posts {
         changes.set(slot, entryFor(arrival, slot, now));
         bodies.push([bodyKey(slot), packRecord(arrival.post.record)]);
       }
-      const unnamed = await this.commitRemoving(victims, changes, bodies);
-      const added = fresh.map(({ post }) => this.index.byId.get(post.id)!);
-      for (const entry of added) this.track(entry);
-      await this.finish(unnamed);
-      return added;
+      await this.commit(changes, bodies, victims);
+      return fresh.map(({ post }) => this.index.byId.get(post.id)!);
     });
   }
 
@@ -133,9 +128,7 @@ export class Posts {
           ...(typeof marks === "function" ? marks(entry) : marks),
         });
       }
-      if (changes.size === 0) return;
-      await this.index.commit(changes);
-      this.options.onChange();
+      if (changes.size > 0) await this.commit(changes, [], []);
     });
   }
 
@@ -145,7 +138,7 @@ export class Posts {
       const entry = this.held(id);
       if (!entry) return false;
       const changes = new Map([[entry.slot, tombstoneOf(entry, "deleted")]]);
-      await this.finish(await this.commitRemoving([entry], changes));
+      await this.commit(changes, [], [entry]);
       return true;
     });
   }
@@ -167,97 +160,40 @@ export class Posts {
     return [...fresh.values()];
   }
 
-  private track(entry: PostEntry): void {
-    this.heldCount++;
+  private trackPhoto(entry: PostEntry): void {
     if (!entry.photoHash) return;
     const naming = this.byPhoto.get(entry.photoHash) ?? new Set();
     this.byPhoto.set(entry.photoHash, naming.add(entry));
   }
 
-  /** Resolves to the photos that the removed posts named. */
-  private async commitRemoving(
-    removed: PostEntry[],
+  private async commit(
     changes: SlotChanges,
-    before: Write[] = [],
-  ): Promise<string[]> {
-    const photos = removed.map((entry) => entry.photoHash);
-    await this.index.commit(changes, before, removed.map(bodyRemoval));
-    this.heldCount -= removed.length;
-    photos.forEach(
-      (hash, i) => hash && this.byPhoto.get(hash)?.delete(removed[i]!),
-    );
-    return photos.filter((hash) => hash !== null);
-  }
+    bodies: Write[],
+    removed: PostEntry[],
+  ): Promise<void> {
+    const { byId } = this.index;
+    const changed = [...changes.values()].filter((entry) => entry !== null);
+    let weight = 0;
+    for (const entry of changed) {
+      const before = byId.get(entry.id);
+      weight +=
+        this.cap.weightOf(entry) - (before ? this.cap.weightOf(before) : 0);
+    }
+    const photosOfRemoved = removed.map((entry) => entry.photoHash);
 
-  private async finish(photosOfRemoved: string[]): Promise<void> {
-    const unnamed = photosOfRemoved.filter(
-      (hash) => this.byPhoto.get(hash)?.size === 0 && this.byPhoto.delete(hash),
-    );
+    await this.index.commit(changes, bodies, removed.map(bodyRemoval));
+
+    this.cap.changedBy(weight);
+    for (const { id, photoHash } of changed)
+      if (photoHash) this.trackPhoto(byId.get(id)!);
+    const unnamed = photosOfRemoved.flatMap((hash, i) => {
+      const naming = hash && this.byPhoto.get(hash);
+      if (!naming || !naming.delete(removed[i]!) || naming.size > 0) return [];
+      this.byPhoto.delete(hash);
+      return hash;
+    });
     this.options.onChange();
     if (unnamed.length > 0) await this.options.onPhotosUnnamed(unnamed);
-  }
-
-  private isEvictable(entry: PostEntry): boolean {
-    return entry.state === "held" && !entry.archived && !this.isOwn(entry);
-  }
-
-  private makeRoom(count: number, changes: SlotChanges): PostEntry[] {
-    const victims: PostEntry[] = [];
-    const excess = () =>
-      this.heldCount -
-      this.protectedCount +
-      count -
-      victims.length -
-      this.options.cap;
-    let planned = false;
-    while (excess() > 0) {
-      const entry = this.nextVictims.pop();
-      if (!entry) {
-        if (planned) break;
-        this.planEvictions(count, changes);
-        planned = true;
-      } else if (
-        this.isEvictable(entry) &&
-        !changes.has(entry.slot) &&
-        (planned || !entry.opened)
-      ) {
-        victims.push(entry);
-        changes.set(entry.slot, tombstoneOf(entry, "evicted"));
-      }
-    }
-    return victims;
-  }
-
-  /** Also forgets the tombstones of evicted posts that no longer need one. */
-  private planEvictions(count: number, changes: SlotChanges): void {
-    const { cap } = this.options;
-    const windowStart = this.timeline.now() - WINDOW_MS;
-    const isExpired = (entry: PostEntry) => entry.bornAt < windowStart;
-    const candidates: PostEntry[] = [];
-    const tombstones: PostEntry[] = [];
-    this.protectedCount = 0;
-    this.index.byId.forEach((entry) => {
-      if (entry.state === "evicted") tombstones.push(entry);
-      else if (!this.isEvictable(entry))
-        this.protectedCount += +(entry.state === "held");
-      else if (!changes.has(entry.slot)) candidates.push(entry);
-    });
-
-    const wanted =
-      Math.max(0, candidates.length + count - cap) + Math.ceil(cap / 50);
-    const order = evictionOrder(candidates, {
-      isExpired,
-      wasOpened: (entry) => entry.opened,
-      weightOf: () => 1,
-    });
-    const victims: PostEntry[] = [];
-    for (const entry of order) if (victims.push(entry) >= wanted) break;
-    this.nextVictims = victims.reverse();
-
-    tombstones.sort((a, b) => b.storedAt - a.storedAt);
-    tombstones.forEach((entry, rank) => {
-      if (rank >= cap || isExpired(entry)) changes.set(entry.slot, null);
-    });
   }
 }
 

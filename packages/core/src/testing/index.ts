@@ -1,3 +1,5 @@
 export * from "./authors";
+export * from "./handClock";
+export * from "./jpeg";
 export * from "./phones";
 export * from "./prose";
