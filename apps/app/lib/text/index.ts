@@ -1,0 +1,21 @@
+import { describeError, Failure } from "@osf/core/failure";
+import { common } from "./common";
+
+/** All that the app says, an area to a file. */
+export const text = {
+  common,
+};
+
+/** An area words core's failure codes under its `failures` key. */
+const FAILURES = new Map<string, string>(
+  Object.values(text).flatMap((area) =>
+    "failures" in area ? Object.entries(area.failures) : [],
+  ),
+);
+
+/** A sentence for the user, whatever was thrown. */
+export function failureText(error: unknown): string {
+  if (error instanceof Failure)
+    return FAILURES.get(error.code) ?? error.message;
+  return common.unexpected(describeError(error));
+}

@@ -1,0 +1,15 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { loadAsync } from "expo-font";
+
+/** Never rejects: the system's typeface is better than no app. */
+export function loadFonts(): Promise<void> {
+  return loadAsync({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    ...Ionicons.font,
+  }).catch(() => {});
+}
