@@ -1,0 +1,6 @@
+import { systemClock } from "@osf/core/ports";
+
+export const clock = systemClock({
+  uptime: () => performance.now(),
+  uptimeOrigin: `page-${performance.timeOrigin}`,
+});
