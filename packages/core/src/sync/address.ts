@@ -1,0 +1,31 @@
+import { syncFailure } from "./failures";
+
+function parse(text: string): URL | undefined {
+  try {
+    return new URL(text.includes("://") ? text : `https://${text}`);
+  } catch {
+    return undefined;
+  }
+}
+
+/** One spelling for each server: `https://host[:port][/folder]`. */
+export function cleanAddress(typed: string, httpsOnly: boolean): string {
+  const url = parse(typed.trim());
+  if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
+    throw syncFailure(
+      "address_invalid",
+      "That is not a server address like https://feed.example.org.",
+    );
+  }
+  if (httpsOnly && url.protocol !== "https:") {
+    throw syncFailure(
+      "address_not_https",
+      "The server's address must start with https://.",
+    );
+  }
+  return url.origin + url.pathname.replace(/\/+$/, "");
+}
+
+export function originOf(address: string): string {
+  return new URL(address).origin;
+}

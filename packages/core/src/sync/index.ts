@@ -1,0 +1,11 @@
+export type { Account } from "./account";
+export { cleanAddress } from "./address";
+export type { SyncFailure } from "./failures";
+export * from "./online";
+export { publishSafetyUpdates } from "./publish";
+export type * from "./relay";
+export type { RemoteFeed } from "./remoteFeed";
+export type { Report, Reports } from "./reports";
+export type { SyncSummary } from "./syncer";
+export { REPORT_NOTE_LIMIT, REPORT_REASONS } from "./wire";
+export type { ReportReason } from "./wire";
