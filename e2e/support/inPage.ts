@@ -7,6 +7,10 @@ import { Vault } from "@osf/core/store";
 import { openBrowserStorage } from "../../apps/app/lib/platform/browser/database";
 import { clock } from "../../apps/app/lib/platform/clock.web";
 import { crypto } from "../../apps/app/lib/platform/crypto.web";
+import {
+  probePrimitives,
+  probeVerdicts,
+} from "../../apps/app/lib/platform/testing/cryptoProbe";
 import type { Phone } from "@osf/core/phone";
 import type { RecordJson } from "@osf/core/records";
 import type { Arrival, Origin } from "@osf/core/store";
@@ -14,8 +18,6 @@ import type { Arrival, Origin } from "@osf/core/store";
 export type SeedFacts = Omit<Arrival, "record"> & { origin?: Origin };
 
 const BATCH = 500;
-
-export { crypto };
 
 export async function open(name: string, safetyKeys: string[]): Promise<Phone> {
   const storage = await openBrowserStorage(name);
@@ -89,3 +91,6 @@ export async function readEverything(
   for (const [key, text] of texts) if (text) keep(key, toUtf8(text));
   return found;
 }
+
+export const probeCrypto = () =>
+  Promise.all([probePrimitives(crypto), probeVerdicts(crypto)]);

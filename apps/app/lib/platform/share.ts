@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import { writeWhole } from "./device/writeWhole";
 import { checkPickedSize } from "./pickedFile";
 import type { PickedFile } from "./pickedFile";
 
@@ -18,8 +20,7 @@ export async function shareFile(
   const folder = sharedFolder();
   folder.create({ intermediates: true });
   const file = new File(folder, name);
-  file.create();
-  file.write(bytes);
+  writeWhole(file, bytes);
   await shareAsync(file.uri, { mimeType });
 }
 
@@ -27,8 +28,13 @@ export async function shareFile(
 export async function pickFile(): Promise<PickedFile | null> {
   const { result: file } = await File.pickFileAsync({ mimeTypes: "*/*" });
   if (!file) return null;
-  checkPickedSize(file.size);
-  return { name: file.name, bytes: await file.bytes() };
+  try {
+    checkPickedSize(file.size);
+    return { name: file.name, bytes: await file.bytes() };
+  } finally {
+    // iOS hands over a copy; Android, the user's own file.
+    if (Platform.OS === "ios") file.delete();
+  }
 }
 
 export async function eraseSharedFiles(): Promise<void> {

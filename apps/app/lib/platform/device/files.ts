@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { writeWhole } from "./writeWhole";
 import type { FilesPort } from "@osf/core/ports";
 
 function removeIfPresent(file: File): void {
@@ -19,10 +20,10 @@ export function openFiles(): FilesPort {
       return file.exists ? file.bytes() : undefined;
     },
     async write(name, bytes) {
+      // A File follows its move, so each use names the staged path afresh.
       const staged = () => new File(staging, name);
       try {
-        staged().create();
-        staged().write(bytes);
+        writeWhole(staged(), bytes);
         staged().moveSync(new File(folder, name), { overwrite: true });
       } finally {
         removeIfPresent(staged());
