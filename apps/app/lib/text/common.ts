@@ -13,6 +13,9 @@ export const common = {
   fingerprint: (fingerprint: string) => `Key fingerprint ${fingerprint}`,
   unexpected: (cause: string) => `Something went wrong: ${cause}`,
   failures: {
+    file_too_large: "That file is too large to be a backup.",
+    phone_in_use:
+      "This phone is open in another tab. Close that tab, then try again.",
     name_invalid: "A name is 1 to 40 characters.",
     identity_key_lost:
       "Your signing key is missing from this phone's keystore. Reset the identity in Settings, then restore a backup or start again.",

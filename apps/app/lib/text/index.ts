@@ -1,9 +1,21 @@
 import { describeError, Failure } from "@osf/core/failure";
 import { common } from "./common";
+import { dates } from "./dates";
+import { feed } from "./feed";
+import { mutes } from "./mutes";
+import { onboarding } from "./onboarding";
+import { post } from "./post";
+import { shell } from "./shell";
 
 /** All that the app says, an area to a file. */
 export const text = {
   common,
+  shell,
+  post,
+  onboarding,
+  mutes,
+  feed,
+  dates,
 };
 
 /** An area words core's failure codes under its `failures` key. */

@@ -1,0 +1,1 @@
+export { PostList, ScopedPostList } from "./PostList";

@@ -1,0 +1,62 @@
+import { LIMITS } from "@osf/core/records";
+import { useState } from "react";
+import { View } from "react-native";
+import { Banner, Button, Input, Screen, useAction } from "../../components";
+import { usePhone } from "../../state/phone";
+import { text } from "../../text";
+import { size, space } from "../../theme";
+
+export function NameStep({
+  onBack,
+  onCreated,
+}: {
+  onBack(): void;
+  onCreated(): void;
+}) {
+  const { identity } = usePhone();
+  const [name, setName] = useState("");
+  const words = text.onboarding;
+  const create = useAction(async () => {
+    await identity.create(name);
+    onCreated();
+  });
+  return (
+    <Screen
+      title={words.title}
+      onBack={onBack}
+      maxWidth={size.form}
+      footer={
+        <View style={{ padding: space.lg, paddingTop: space.sm }}>
+          <Button
+            label={words.create}
+            busy={create.busy}
+            onPress={create.run}
+          />
+        </View>
+      }
+    >
+      <Input
+        label={words.nameLabel}
+        hint={words.nameHint}
+        error={create.error}
+        limit={LIMITS.displayName}
+        value={name}
+        onChangeText={(typed) => {
+          setName(typed);
+          create.clearError();
+        }}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <Banner title={words.recallTitle} message={words.recallBody} />
+      <Banner
+        tone="accent"
+        icon="key"
+        title={words.keyTitle}
+        message={words.keyBody}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { Stack } from "expo-router";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Loading, ToastHost } from "../../components";
+import { PhoneContext, restartPhone, useBoot } from "../../state/phone";
+import { text } from "../../text";
+import { useColors, useIsWide } from "../../theme";
+import { useFontsLoaded } from "../../theme/loadFonts";
+import { useReducedMotion } from "../../theme/motion";
+import { Onboarding } from "../onboarding/Onboarding";
+import { Appearance } from "./Appearance";
+import { Sidebar } from "./Sidebar";
+import { TroubleScreen } from "./TroubleScreen";
+import type { Phone } from "@osf/core/phone";
+
+function Routes() {
+  const backgroundColor = useColors().page;
+  const animation = useReducedMotion() ? "none" : "default";
+  return (
+    <View style={styles.columns}>
+      {useIsWide() && <Sidebar />}
+      <View style={styles.fill}>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation,
+            contentStyle: { backgroundColor },
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Onboarding is no route, so a link that opened the app is followed after it. */
+function OpenPhone({ phone }: { phone: Phone }) {
+  const [onboarded, setOnboarded] = useState(!!phone.identity.publicKey);
+  return (
+    <PhoneContext value={phone}>
+      {onboarded ? (
+        <Routes />
+      ) : (
+        <Appearance palette="black">
+          <Onboarding onDone={() => setOnboarded(true)} />
+        </Appearance>
+      )}
+    </PhoneContext>
+  );
+}
+
+export function Shell() {
+  const boot = useBoot();
+  const fontsLoaded = useFontsLoaded();
+  return (
+    <Appearance>
+      {boot.status === "opening" || !fontsLoaded ? (
+        <Loading />
+      ) : boot.status === "open" ? (
+        <OpenPhone phone={boot.phone} />
+      ) : (
+        <TroubleScreen
+          title={text.shell.bootFailed}
+          error={boot.error}
+          onRetry={() => restartPhone()}
+        />
+      )}
+      <ToastHost />
+    </Appearance>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  fill: { flex: 1 },
+});
