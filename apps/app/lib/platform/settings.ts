@@ -1,7 +1,7 @@
 import { build } from "./build";
 import type { Settings } from "./build";
 
-export async function loadSettings(): Promise<Settings> {
+export function loadSettings(): Settings {
   return {
     serverUrl: build.serverUrl ?? null,
     httpsOnly: !__DEV__,
