@@ -16,7 +16,8 @@ export type Whose = "own" | "carried";
 export class PostUploads {
   /** Sent already, and not to be sent again before the next full sync. */
   private readonly tried = new Set<string>();
-  private readonly owedPhotos = new Set<string>();
+  /** Each photo that the server lacks, with the posts that it holds for it. */
+  private readonly owedPhotos = new Map<string, Set<string>>();
 
   constructor(
     private readonly store: Store,
@@ -60,36 +61,27 @@ export class PostUploads {
     const { photos, posts } = this.store;
     let stored = 0;
     let refusal: unknown;
-    for (const hash of [...this.owedPhotos]) {
-      const naming = posts
-        .namingPhoto(hash)
-        .filter((entry) => this.belongs(entry, whose));
-      if (!naming.some((entry) => this.hasPhotoToSend(entry))) continue;
-      this.owedPhotos.delete(hash);
-      const jpeg = await photos.read(hash);
+    for (const [hash, postIds] of [...this.owedPhotos]) {
+      const due = [...postIds].some((id) => {
+        const entry = posts.held(id);
+        return entry && this.belongs(entry, whose) && this.maySendPhoto(entry);
+      });
+      const jpeg = due && (await photos.read(hash));
       if (!jpeg) continue;
       try {
         const remoteKey = await this.api.uploadPhoto(hash, jpeg);
-        // Posts first: a crash between the two only repeats a question.
-        await this.settle(
-          naming.filter(
-            (it) => it.syncState === "pending" && this.tried.has(it.id),
-          ),
-        );
         await photos.setRemoteKeys([[hash, remoteKey]]);
+        await posts.mark(postIds, { syncState: "uploaded" });
         stored++;
       } catch (error) {
         if (!failedWith(error, "server_refused", "not_found")) throw error;
         refusal ??= error;
+      } finally {
+        this.owedPhotos.delete(hash);
       }
     }
     if (refusal) throw refusal;
     return stored;
-  }
-
-  private settle(entries: readonly Entry[]): Promise<void> {
-    const ids = entries.map(({ id }) => id);
-    return this.store.posts.mark(ids, { syncState: "uploaded" });
   }
 
   private belongs(entry: Entry, whose: Whose): boolean {
@@ -105,12 +97,12 @@ export class PostUploads {
     return (
       entry.photoHash !== null &&
       this.belongs(entry, whose) &&
-      this.hasPhotoToSend(entry) &&
+      this.maySendPhoto(entry) &&
       this.store.photos.held(entry.photoHash)?.remoteKey === null
     );
   }
 
-  private hasPhotoToSend(entry: Entry): boolean {
+  private maySendPhoto(entry: Entry): boolean {
     const { mutes, posts } = this.store;
     return (
       posts.isOwn(entry) ||
@@ -169,7 +161,8 @@ export class PostUploads {
       if (status === "rejected") {
         state = "failed";
       } else if (hash && needsPhoto) {
-        this.owedPhotos.add(hash);
+        const waiting = this.owedPhotos.get(hash) ?? new Set();
+        this.owedPhotos.set(hash, waiting.add(entry.id));
         if (posts.isOwn(entry)) state = "pending";
       } else if (hash) {
         photosThere.push([hash, hash]);

@@ -1,0 +1,86 @@
+import cors from "cors";
+import express from "express";
+import { rateLimit } from "express-rate-limit";
+import helmet from "helmet";
+import { MINUTE_MS } from "../hitCounter";
+import { addAccountRoutes } from "./accounts";
+import { answerErrors, refusal } from "./errors";
+import { addMediaRoutes } from "./media";
+import { addPostRoutes } from "./posts";
+import { addSafetyRoutes } from "./safety";
+import type { Context } from "../context";
+import type { Express } from "express";
+
+function limitByAddress({ hits, now, rateLimit: limit }: Context) {
+  const untilNextMinute = () => MINUTE_MS - (now() % MINUTE_MS);
+  return rateLimit({
+    limit,
+    legacyHeaders: false,
+    // Its warnings would put addresses in the log.
+    validate: false,
+    store: {
+      increment: async (key) => ({
+        totalHits: await hits.hit(key),
+        resetTime: undefined,
+      }),
+      decrement() {},
+      resetKey() {},
+    },
+    handler(_request, response, next) {
+      const seconds = Math.ceil(untilNextMinute() / 1_000);
+      response.set("Retry-After", String(seconds));
+      next(
+        refusal(
+          "rate_limited",
+          `More than ${limit} requests in a minute. Try again in ${seconds} s.`,
+        ),
+      );
+    },
+  });
+}
+
+export function createApp(
+  context: Context,
+  hangUp: (tokenHashes: string[]) => void,
+): Express {
+  const app = express();
+  app.set("trust proxy", context.trustProxy);
+  app.set("etag", false);
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: { defaultSrc: ["'none'"] },
+      },
+      crossOriginResourcePolicy: { policy: "cross-origin" },
+      // Whatever ends TLS knows which names it may promise that for.
+      strictTransportSecurity: false,
+    }),
+    // Any origin: what is served is public, and tokens are never cookies.
+    cors({ maxAge: 7_200 }),
+    (_request, response, next) => {
+      // A cached copy would outlive a takedown, and lie unsealed on a phone.
+      response.setHeader("Cache-Control", "no-store");
+      next();
+    },
+  );
+  if (context.rateLimit > 0) app.use(limitByAddress(context));
+
+  addPostRoutes(app, context);
+  addMediaRoutes(app, context);
+  addSafetyRoutes(app, context);
+  addAccountRoutes(app, context, hangUp);
+  app.get("/health", async (_request, response) => {
+    await context.db
+      .selectFrom("server_state")
+      .select("stored_bytes")
+      .execute();
+    response.json({ status: "ok" });
+  });
+
+  app.use(() => {
+    throw refusal("not_found", "There is no such route.");
+  });
+  app.use(answerErrors(context));
+  return app;
+}

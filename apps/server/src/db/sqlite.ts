@@ -1,0 +1,34 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { SqliteDialect } from "kysely";
+import type { Dialect } from "kysely";
+
+const MOST_STATEMENTS = 200;
+
+export function sqlitePath(dataDir: string): string {
+  return join(dataDir, "server.db");
+}
+
+export function sqliteDialect(dataDir: string): Dialect {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const file = new Sqlite(sqlitePath(dataDir));
+  file.pragma("journal_mode = WAL");
+  // A phone stops offering what was accepted, so it must outlast a power cut.
+  file.pragma("synchronous = FULL");
+  // A deleted profile or envelope leaves no trace in free pages.
+  file.pragma("secure_delete = ON");
+  file.pragma("cache_size = -32000");
+
+  // Kysely would prepare every statement afresh.
+  const statements = new Map<string, Sqlite.Statement>();
+  const prepare = (text: string) => {
+    if (statements.size >= MOST_STATEMENTS) statements.clear();
+    const statement = statements.get(text) ?? file.prepare(text);
+    statements.set(text, statement);
+    return statement;
+  };
+  return new SqliteDialect({
+    database: { prepare, close: () => file.close() },
+  });
+}
