@@ -3,7 +3,6 @@ import { SIGNATURE_BYTES } from "../ports";
 import { isAmbiguousSignature, isWeakPoint } from "./curvePoints";
 import { LIMITS } from "./limits";
 import { SCHEMAS } from "./schemas";
-import { canonicalJson } from "./signedRecord";
 import type { CryptoPort, SignatureCheck } from "../ports";
 import type { Body, RecordKind } from "./schemas";
 import type { SignedRecord } from "./signedRecord";
@@ -73,7 +72,9 @@ function read({ signed, signature }: SignedRecord): Reading {
     return { reason: "the signed bytes are not UTF-8 JSON" };
   }
   const reading = readFields(value);
-  return "reason" in reading || canonicalJson(value) === text
+  // A body holds only strings and nulls, and zod rebuilds it in the schema's
+  // sorted order, so the engine's own stringify gives its RFC 8785 form.
+  return "reason" in reading || JSON.stringify(reading.body) === text
     ? reading
     : { reason: "the signed bytes are not canonical JSON" };
 }

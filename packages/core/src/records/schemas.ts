@@ -4,16 +4,10 @@ import { countCharacters, hasLoneSurrogate, LIMITS } from "./limits";
 // A pattern and not `URL`, which parses differently on each platform.
 // eslint-disable-next-line no-control-regex
 const HTTP_LINK = /^https?:\/\/[^\s\x00-\x1f\x7f/\\?#][^\s\x00-\x1f\x7f]*$/i;
-const TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export function isHttpLink(text: string): boolean {
   return HTTP_LINK.test(text);
-}
-
-function isTime(text: string): boolean {
-  // `Date` rolls 30 February over, so the text must survive a round trip.
-  return TIME.test(text) && new Date(text).toJSON() === text;
 }
 
 function characters(most: number, least = 1) {
@@ -36,12 +30,14 @@ export const hashSchema = z
   .string()
   .regex(/^[0-9a-f]{64}$/, "must be a SHA-256 in lower-case hex");
 export const uuidSchema = z.string().regex(UUID, "must be a UUID");
-export const timeSchema = z
-  .string()
-  .refine(isTime, "must be a time like 2027-01-06T06:13:24.000Z");
+export const timeSchema = z.iso.datetime({
+  precision: 3,
+  error: "must be a time like 2027-01-06T06:13:24.000Z",
+});
 export const displayNameSchema = characters(LIMITS.displayName);
 const areaLabelSchema = characters(LIMITS.areaLabel).nullable();
 
+// Keys stand in sorted order, which the gate relies on.
 export const postSchema = z.strictObject({
   areaLabel: areaLabelSchema,
   authorKey: publicKeySchema,
