@@ -4,6 +4,7 @@ import { Town } from "./town";
 import type { BrowserPhone } from "./browserPhone";
 import type { Page } from "@playwright/test";
 
+export * from "./steps";
 export { expect };
 export type { BrowserPhone, Town };
 

@@ -31,7 +31,7 @@ export function ReportDialog({
       onConfirm={() => reason && reports.submit(postId, reason, note)}
       onClose={onClose}
     >
-      <FilterPills
+      <FilterPills<ReportReason>
         label={words.reason}
         options={REASONS}
         value={reason}
