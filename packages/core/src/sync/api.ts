@@ -1,4 +1,4 @@
-import { attachablePhotoSize, PHOTO_LIMITS } from "../photos/attachable";
+import { attachablePhotoSize, PHOTO_LIMITS } from "../photos";
 import { recordToJson } from "../records";
 import { failedWith } from "./failures";
 import {

@@ -1,0 +1,3 @@
+export * from "./memoryRelay";
+export * from "./standIn";
+export * from "./until";
