@@ -49,4 +49,9 @@ export interface StoragePorts {
   stores: StoresPort;
   files: FilesPort;
   secrets: SecretsPort;
+  /**
+   * A native UTF-8 decoder for the store's own values, where `TextDecoder` is
+   * slow script. They are authenticated, so it need not be strict.
+   */
+  decodeText?(bytes: Uint8Array): string;
 }

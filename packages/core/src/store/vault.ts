@@ -91,7 +91,8 @@ export class Vault implements KeyValueStore {
 
   getJson<T>(key: string): T | undefined {
     const bytes = this.get(key);
-    return bytes && (JSON.parse(fromUtf8(bytes)) as T);
+    const decode = this.ports.decodeText ?? fromUtf8;
+    return bytes && (JSON.parse(decode(bytes)) as T);
   }
 
   keys(prefix: string): string[] {
