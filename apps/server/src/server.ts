@@ -1,9 +1,8 @@
-import * as nodeCrypto from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { describeError, Failure } from "@osf/core/failure";
-import { nodeStyleCrypto } from "@osf/core/ports";
 import { createGate, publicKeySchema } from "@osf/core/records";
+import { crypto } from "@osf/node-crypto";
 import { createApp } from "./api/app";
 import { openDatabase } from "./db/database";
 import { removeExpiredChallenges } from "./db/repositories/accounts";
@@ -101,7 +100,7 @@ export async function startServer(
   const context: Context = {
     db,
     writer: new Writer(db, maxStorageBytes),
-    gate: createGate(nodeStyleCrypto(nodeCrypto), options.safetyKeys ?? []),
+    gate: createGate(crypto, options.safetyKeys ?? []),
     hits: await openHitCounter(database, now),
     rateLimit,
     trustProxy,

@@ -1,12 +1,9 @@
-import * as nodeCrypto from "node:crypto";
 import { readFileSync } from "node:fs";
 import { toHex } from "@osf/core/bytes";
 import { Failure } from "@osf/core/failure";
-import { nodeStyleCrypto } from "@osf/core/ports";
 import { MALFORMED_RECORD_JSON, parseRecordJson } from "@osf/core/records";
+import { crypto } from "@osf/node-crypto";
 import type { SignedRecord } from "@osf/core/records";
-
-export const crypto = nodeStyleCrypto(nodeCrypto);
 
 function parseLine(line: string): SignedRecord | null {
   try {

@@ -6,8 +6,9 @@ import {
   recordToJson,
   signRecord,
 } from "@osf/core/records";
+import { crypto } from "@osf/node-crypto";
 import { print, say } from "../terminal";
-import { crypto, readRecordFile } from "./recordFile";
+import { readRecordFile } from "./recordFile";
 import { readSafetyKey } from "./safetyKey";
 import type { SafetyBody } from "@osf/core/records";
 

@@ -1,10 +1,21 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { SqliteDialect } from "kysely";
+import { SqliteAdapter, SqliteDialect } from "kysely";
 import type { Dialect } from "kysely";
 
 const MOST_STATEMENTS = 200;
+
+/** Kysely would migrate outside a transaction, which a crash could cut short. */
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter() {
+    return new (class extends SqliteAdapter {
+      override get supportsTransactionalDdl() {
+        return true;
+      }
+    })();
+  }
+}
 
 export function sqlitePath(dataDir: string): string {
   return join(dataDir, "server.db");
@@ -28,7 +39,7 @@ export function sqliteDialect(dataDir: string): Dialect {
     statements.set(text, statement);
     return statement;
   };
-  return new SqliteDialect({
+  return new AtomicSqliteDialect({
     database: { prepare, close: () => file.close() },
   });
 }

@@ -13,20 +13,13 @@ export async function migrate(db: Db, engine: Engine): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, make]) => [name, make(engine)]),
   );
-  const run = async (on: Db) => {
-    const { error } = await new Migrator({
-      db: on,
-      provider: { getMigrations: async () => migrations },
-    }).migrateToLatest();
-    if (error) throw error;
-  };
-  try {
-    // Kysely opens a transaction for PostgreSQL, but not for SQLite.
-    await (engine === "sqlite" ? db.transaction().execute(run) : run(db));
-  } catch (error) {
-    await refuseIfNewer(db);
-    throw error;
-  }
+  const { error } = await new Migrator({
+    db,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (!error) return;
+  await refuseIfNewer(db);
+  throw error;
 }
 
 async function refuseIfNewer(db: Db): Promise<void> {
