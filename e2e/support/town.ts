@@ -43,7 +43,7 @@ export class Town {
   private constructor(
     readonly demo: Demo,
     private readonly browser: Browser,
-    private readonly dataDir: string,
+    readonly dataDir: string,
   ) {}
 
   static async start(browser: Browser): Promise<Town> {

@@ -4,7 +4,11 @@ import * as mockDevice from "./testing/device";
 
 const { device, newDevice, uninstall } = mockDevice;
 
-jest.mock("./crypto", () => ({ crypto: require("@osf/core/testing").crypto }));
+jest.mock("expo-crypto", () => require("./testing/expoCrypto"));
+jest.mock("react-native-nitro-modules", () =>
+  require("./testing/quickCryptoNative"),
+);
+jest.mock("react-native-quick-base64", () => require("base64-js"));
 jest.mock("expo-file-system", () => require("./testing/fileSystem"));
 jest.mock("expo-secure-store", () => require("./testing/secureStore"));
 jest.mock("react-native-mmkv", () => require("./testing/mmkv"));
@@ -22,7 +26,7 @@ const texts = ({ feed }) =>
 
 async function phoneWithAPost() {
   const phone = await launch();
-  await phone.identity.create("Ana");
+  await phone.identity.create("အနာ");
   await deliver(phone, [new Author().post({ text: "Water at the school." })]);
   return phone;
 }
@@ -36,6 +40,7 @@ test("posts and the signing key survive a kill, and open with the screen locked"
   const phone = await launch();
 
   expect(texts(phone)).toEqual(["Water at the school."]);
+  expect(phone.identity.profile().displayName).toBe("အနာ");
   expect(await phone.identity.seed()).toEqual(seed);
 });
 

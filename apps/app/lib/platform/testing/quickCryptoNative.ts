@@ -96,6 +96,14 @@ function diffieHellman(secret: ArrayBuffer, publicKey: ArrayBuffer) {
 
 const OBJECTS: Record<string, () => object> = {
   KeyObjectHandle: () => new KeyObjectHandle(),
+  Utils: () => ({
+    bufferToString: (
+      data: ArrayBuffer,
+      encoding: BufferEncoding,
+      start: number,
+      end: number,
+    ) => toNative(data).toString(encoding, start, end),
+  }),
   Hash: () => new Digest(),
   Hmac: () => new Digest(),
   Cipher: () => ({
