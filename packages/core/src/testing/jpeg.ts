@@ -10,13 +10,16 @@ const REST = fromHex(
 );
 
 /** A real JPEG of about this size, different each time. */
-export function testJpeg(size = 1_000): { bytes: Uint8Array; hash: string } {
+export function testJpeg(
+  size = 1_000,
+  randomBytes = crypto.randomBytes,
+): { bytes: Uint8Array; hash: string } {
   const comments: Uint8Array[] = [];
   for (let left = size - START.length - REST.length; left > 4; left -= 60_004) {
     const length = Math.min(left - 4, 60_000);
     comments.push(
       Uint8Array.of(0xff, 0xfe, (length + 2) >> 8, length + 2),
-      crypto.randomBytes(length),
+      randomBytes(length),
     );
   }
   const bytes = concatBytes(START, ...comments, REST);

@@ -1,0 +1,28 @@
+import { Group } from "./group";
+import type { WifiDirectPort } from "../radioPorts";
+import type { OpenLink, Surroundings } from "../surroundings";
+import type { GroupPlan } from "./group";
+
+/** A phone is in one group at a time. */
+export class GroupSlot {
+  current?: Group;
+
+  constructor(
+    private readonly wifi: WifiDirectPort,
+    private readonly around: Surroundings,
+    private readonly openLink: OpenLink,
+  ) {}
+
+  /** Undefined while the slot is taken. */
+  claim(plan: GroupPlan): Group | undefined {
+    if (this.current) return undefined;
+    this.current = new Group(this.wifi, this.around, this.openLink, {
+      ...plan,
+      onEnd: (linked) => {
+        this.current = undefined;
+        plan.onEnd(linked);
+      },
+    });
+    return this.current;
+  }
+}
