@@ -1,41 +1,37 @@
-export const PHOTO_LIMITS = {
-  edge: 1_600,
-  bytes: 1_500_000,
-  pickedBytes: 100_000_000,
-  pickedPixels: 250_000_000,
-} as const;
+import { frameSize, isFrame, MARKER, segmentsOf } from "./jpeg";
+import { PHOTO_LIMITS } from "./limits";
+import type { Segment } from "./jpeg";
+import type { PixelSize } from "./limits";
 
-export interface PixelSize {
-  width: number;
-  height: number;
+export { PHOTO_LIMITS };
+
+/** Encoders write a few dozen. Each of thousands of scans would be a full pass. */
+const MOST_SEGMENTS = 256;
+
+function plainFrameSize({ marker, bytes }: Segment): PixelSize | null {
+  const isPlain =
+    marker <= MARKER.progressiveFrame && bytes.length >= 10 && bytes[4] === 8;
+  if (!isPlain) return null;
+  const size = frameSize(bytes);
+  const fits = (edge: number) => edge >= 1 && edge <= PHOTO_LIMITS.edge;
+  return fits(size.width) && fits(size.height) ? size : null;
 }
 
-const START_OF_FRAME = [0xc0, 0xc1, 0xc2];
-
-/** From the header alone. Null unless it is a JPEG within the limits. */
+/**
+ * From the headers alone. Null unless it is a JPEG within the limits that is
+ * cheap to decode: one 8-bit frame, ahead of a bounded number of scans.
+ */
 export function attachablePhotoSize(bytes: Uint8Array): PixelSize | null {
-  if (
-    bytes.length > PHOTO_LIMITS.bytes ||
-    bytes[0] !== 0xff ||
-    bytes[1] !== 0xd8
-  )
-    return null;
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  for (
-    let at = 2;
-    at + 9 <= bytes.length && bytes[at] === 0xff;
-    at += 2 + view.getUint16(at + 2)
-  ) {
-    if (!START_OF_FRAME.includes(bytes[at + 1]!)) continue;
-    const size = {
-      height: view.getUint16(at + 5),
-      width: view.getUint16(at + 7),
-    };
-    return Object.values(size).every(
-      (edge) => edge >= 1 && edge <= PHOTO_LIMITS.edge,
-    )
-      ? size
-      : null;
+  if (bytes.length > PHOTO_LIMITS.bytes) return null;
+  let size: PixelSize | null = null;
+  let count = 0;
+  for (const segment of segmentsOf(bytes)) {
+    if (++count > MOST_SEGMENTS) return null;
+    if (segment.marker === MARKER.startOfScan && !size) return null;
+    if (!isFrame(segment.marker)) continue;
+    if (size) return null;
+    size = plainFrameSize(segment);
+    if (!size) return null;
   }
-  return null;
+  return size;
 }

@@ -1,1 +1,6 @@
-export * from "./attachable";
+export { attachablePhotoSize } from "./attachable";
+export type * from "./codec";
+export * from "./limits";
+export * from "./photoFailure";
+export * from "./preparePhoto";
+export * from "./readImageHeader";
