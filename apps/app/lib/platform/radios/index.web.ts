@@ -1,4 +1,5 @@
 import { remotePort } from "../browser/demoLink";
+import { phoneName } from "../browser/phoneName";
 import type { Radios } from "./types";
 
 const system = remotePort<Pick<Radios, "openSettings">>("system");
@@ -12,5 +13,9 @@ export const radios: Radios = {
   },
   // A page keeps running for as long as it is open.
   background: { start: async () => {}, stop: async () => {} },
-  openSettings: (page) => system.openSettings(page),
+  openSettings(page) {
+    // The demo page's switches are this phone's system settings.
+    parent.postMessage({ phone: phoneName, settings: page }, location.origin);
+    return system.openSettings(page);
+  },
 };
