@@ -1,0 +1,102 @@
+import { toUtf8 } from "../bytes";
+import { readSealed } from "./envelopes";
+import { SentLog } from "./sentLog";
+import type { Relay, RelayEnvelope } from "../sync";
+import type { Sealed } from "./envelopes";
+import type { Mailroom } from "./mailroom";
+
+const BINDING = toUtf8("relay");
+
+/** Private mail through the server, which holds it for a phone that is away. */
+export class RelayRoute {
+  private sent = new SentLog();
+  /** Peers for whom the server took nothing: no profile, or a full queue. */
+  private readonly refused = new Set<string>();
+  private readonly sending = new Set<string>();
+  readonly stop: () => void;
+
+  constructor(
+    private readonly mailroom: Mailroom,
+    private readonly relay: Relay,
+    private readonly onChange: () => void,
+  ) {
+    this.stop = relay.listen({
+      connected: () => {
+        this.sent = new SentLog();
+        this.refused.clear();
+        this.flush();
+        onChange();
+      },
+      disconnected: onChange,
+      received: (envelope) => this.receive(envelope),
+    });
+  }
+
+  flush(): void {
+    for (const { peerKey } of this.mailroom.book.all())
+      void this.sendWaiting(peerKey);
+  }
+
+  resend(peerKey: string): void {
+    this.sent.forget(peerKey);
+    this.refused.delete(peerKey);
+    void this.sendWaiting(peerKey);
+  }
+
+  reaches({ peerKey }: { peerKey: string }): boolean {
+    return this.relay.connected && !this.refused.has(peerKey);
+  }
+
+  /** One at a time, so that a thread arrives in order and a refusal stops it. */
+  private async sendWaiting(peerKey: string): Promise<void> {
+    if (this.sending.has(peerKey)) return;
+    this.sending.add(peerKey);
+    try {
+      while (this.reaches({ peerKey })) {
+        const connection = this.mailroom.book.peer(peerKey);
+        const waiting = connection ? this.mailroom.outgoing(connection) : [];
+        const items = this.sent.claim(peerKey, waiting);
+        if (items.length === 0) return;
+        for (const item of items)
+          if (!(await this.send(peerKey, item.seal(BINDING)))) break;
+      }
+    } finally {
+      this.sending.delete(peerKey);
+    }
+  }
+
+  private async send(peerKey: string, sealed: Sealed): Promise<boolean> {
+    const { kind, id, nonce, ciphertext } = sealed;
+    const log = this.sent;
+    const outcome = await this.relay.send({
+      id: `${kind}:${id}`,
+      peerKey,
+      nonce,
+      ciphertext,
+    });
+    // An answer from before a reconnect says nothing about the new connection.
+    if (outcome !== "queued" && log === this.sent) {
+      this.refused.add(peerKey);
+      this.onChange();
+    }
+    return outcome === "queued";
+  }
+
+  private async receive(envelope: RelayEnvelope): Promise<void> {
+    const { peerKey, nonce, ciphertext } = envelope;
+    const [kind, id] = envelope.id.split(":");
+    const sealed = readSealed({ kind, id, nonce, ciphertext });
+    if (!sealed) return;
+    if (sealed.kind === "request") {
+      await this.mailroom.takeRequest(sealed, BINDING);
+    } else {
+      const ack = await this.mailroom.takeLetter(peerKey, sealed);
+      if (ack) void this.send(peerKey, ack);
+    }
+    // Hearing from them shows that they have a profile now.
+    if (this.refused.has(peerKey)) {
+      this.resend(peerKey);
+      this.onChange();
+    }
+  }
+}
