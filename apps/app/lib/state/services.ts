@@ -1,7 +1,10 @@
+import { startArchive } from "./archive";
+import { startOnline } from "./online";
+import { startPrivateMessages } from "./privateMessages";
 import type { Service } from "./phone";
 
 /** Started in this order once there is an identity, and stopped in reverse. */
-const SERVICES: Service[] = [];
+const SERVICES: Service[] = [startOnline, startPrivateMessages, startArchive];
 
 export const startServices: Service = (phone) => {
   const stops = SERVICES.map((start) => start(phone)).reverse();

@@ -1,15 +1,27 @@
 import { describeError, Failure } from "@osf/core/failure";
+import { archive } from "./archive";
 import { common } from "./common";
+import { connections } from "./connections";
 import { dates } from "./dates";
 import { feed } from "./feed";
 import { mutes } from "./mutes";
+import { nearby } from "./nearby";
 import { onboarding } from "./onboarding";
+import { online } from "./online";
 import { post } from "./post";
+import { rooms } from "./rooms";
+import { settings } from "./settings";
 import { shell } from "./shell";
 
 /** All that the app says, an area to a file. */
 export const text = {
   common,
+  settings,
+  rooms,
+  connections,
+  archive,
+  nearby,
+  online,
   shell,
   post,
   onboarding,

@@ -1,0 +1,2 @@
+export { ArchiveRow } from "./ArchiveRow";
+export { ArchiveScreen } from "./ArchiveScreen";

@@ -1,0 +1,2 @@
+export { ConnectionsScreen } from "./ConnectionsScreen";
+export { ShareRow } from "./ShareRow";

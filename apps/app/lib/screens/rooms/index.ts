@@ -1,0 +1,2 @@
+export { RoomScreen } from "./RoomScreen";
+export { RoomsSegment } from "./RoomsSegment";

@@ -1,0 +1,16 @@
+import { finishInterruptedReset, resetPhone } from "@osf/core/reset";
+import { eraseSharedFiles } from "../platform/share";
+import type { StoragePorts } from "@osf/core/ports";
+
+async function eraseOutside(): Promise<void> {
+  await eraseSharedFiles();
+}
+
+/** Only while the phone is closed: hand it to `restartPhone`. */
+export function eraseEverything(ports: StoragePorts): Promise<void> {
+  return resetPhone(ports, eraseOutside);
+}
+
+export function finishErasing(ports: StoragePorts): Promise<void> {
+  return finishInterruptedReset(ports, eraseOutside);
+}
