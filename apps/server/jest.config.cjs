@@ -1,1 +1,4 @@
-module.exports = require("../../jest.node.cjs");
+module.exports = {
+  ...require("../../jest.node.cjs"),
+  testPathIgnorePatterns: ["\\.postgres\\.test\\.ts$"],
+};

@@ -1,8 +1,8 @@
 import { RELAY_UNAUTHORIZED, tokenSchema } from "@osf/core/sync/wire";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import { findSession } from "../db/repositories/accounts";
 import { Connection } from "./connection";
+import { sharedAdapter } from "./sharedAdapter";
 import type { Context } from "../context";
 import type { Session } from "../db/repositories/accounts";
 import type { Pool } from "pg";
@@ -36,8 +36,13 @@ export class Relay {
     private readonly pool: Pool | undefined,
   ) {
     if (pool) {
-      const errorHandler = (error: Error) => context.logFault("adapter", error);
-      this.io.adapter(createAdapter(pool, { errorHandler }));
+      this.io.adapter(
+        sharedAdapter(pool, {
+          onListening: () =>
+            this.byAccount.forEach((_, key) => this.deliverHere(key)),
+          onError: (error) => context.logFault("adapter", error),
+        }),
+      );
     }
     this.io.use((socket, next) => {
       this.sessionOf(socket.handshake.auth.token).then(

@@ -165,6 +165,7 @@ export class PostUploads {
         this.owedPhotos.set(hash, waiting.add(entry.id));
         if (posts.isOwn(entry)) state = "pending";
       } else if (hash) {
+        this.owedPhotos.delete(hash);
         photosThere.push([hash, hash]);
       }
       if (state !== entry.syncState) states.set(entry.id, state);

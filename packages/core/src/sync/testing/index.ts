@@ -1,3 +1,4 @@
 export * from "./memoryRelay";
+export * from "./onlinePhones";
 export * from "./standIn";
 export * from "./until";
