@@ -118,9 +118,8 @@ export async function buildBundleFrom(
     const folder = sources.length > 1 ? `${summary.id}/` : "";
     for (const [name, bytes] of files)
       zip.file(folder + name, bytes, ENTRY_OPTIONS);
-    options.onProgress?.(
-      (GATHERING_SHARE * posts.push(summary)) / sources.length,
-    );
+    posts.push(summary);
+    options.onProgress?.((GATHERING_SHARE * posts.length) / sources.length);
   }
   if (sources.length > 1)
     zip.file(FILES.readme, indexReadme(posts), ENTRY_OPTIONS);

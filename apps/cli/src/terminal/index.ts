@@ -1,0 +1,3 @@
+export * from "./options";
+export * from "./output";
+export * from "./signals";
