@@ -19,6 +19,8 @@ export const connections = {
   },
   checkFingerprint:
     "Anyone can choose any name. Accept only if the fingerprint matches the one in their Settings.",
+  howRequestsTravel:
+    "A request arrives when your phones are near with Discovery on, or both online with linked profiles.",
   accept: "Accept",
   reject: "Reject",
   rejectTitle: "Reject this request?",
@@ -43,7 +45,7 @@ export const connections = {
       "The camera is off for this app, or unavailable. You can paste the code instead.",
     openSettings: "Open settings",
     outcomes: {
-      requested: "Request saved. It arrives when their phone can be reached.",
+      requested: "Request on its way",
       already_requested: "You have already asked this person.",
       accepted: "They had asked too. You are connected.",
       already_accepted: "You are already connected.",

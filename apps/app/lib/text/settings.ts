@@ -16,7 +16,7 @@ export const settings = {
     action: "Export identity backup",
     hint: "Keep your fingerprint on a new phone",
     message:
-      "The file holds your signing key and name, not posts, connections or the archive. Whoever has it and the passphrase can post as you.",
+      "The file holds your signing key and name, not posts, connections or the archive. Whoever has it and the passphrase can post as you and read your private messages.",
     passphrase: "Passphrase",
     passphraseHint: `At least ${MIN_PASSPHRASE_CHARACTERS} characters; a few unrelated words are best. It cannot be recovered.`,
     repeat: "Repeat the passphrase",

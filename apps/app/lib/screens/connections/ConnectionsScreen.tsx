@@ -16,6 +16,11 @@ import { Request } from "./Request";
 
 const words = text.connections;
 const GROUPS = ["pending_in", "accepted", "pending_out"] as const;
+const HINTS = {
+  pending_in: words.checkFingerprint,
+  accepted: undefined,
+  pending_out: words.howRequestsTravel,
+};
 const HALF = { flexGrow: 1 };
 
 export function ConnectionsScreen({
@@ -56,9 +61,9 @@ export function ConnectionsScreen({
         const asking = state === "pending_in";
         return (
           <SettingsCard key={state} title={words.groups[state]}>
-            {asking && (
+            {HINTS[state] && (
               <Text variant="small" color="muted">
-                {words.checkFingerprint}
+                {HINTS[state]}
               </Text>
             )}
             {group.map((peer) =>

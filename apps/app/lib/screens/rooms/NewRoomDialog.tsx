@@ -5,12 +5,15 @@ import { format } from "date-fns";
 import { useState } from "react";
 import {
   Banner,
+  Button,
   ConfirmDialog,
   FilterPills,
   Input,
   Toggle,
+  useAction,
 } from "../../components";
 import { DatePicker } from "../../platform/datePicker";
+import { currentArea } from "../../platform/location";
 import { usePhone } from "../../state/phone";
 import { failureText, text } from "../../text";
 import type { RoomInput } from "@osf/core/rooms";
@@ -49,6 +52,12 @@ export function NewRoomDialog({
     setRoom({ ...room, ...fields });
     setErrors({});
   }
+
+  const locate = useAction(async () => {
+    const area = await currentArea();
+    // What was typed while waiting for the fix stays.
+    setRoom((latest) => ({ ...latest, area: latest.area || area }));
+  });
 
   async function create() {
     try {
@@ -100,10 +109,21 @@ export function NewRoomDialog({
       <Input
         label={words.area}
         hint={words.areaHint}
-        error={errors.area}
+        error={errors.area ?? (room.area ? undefined : locate.error)}
+        autoComplete="off"
+        autoCorrect={false}
         value={room.area}
         onChangeText={(area) => change({ area })}
       />
+      {room.area === "" && (
+        <Button
+          variant="secondary"
+          icon="navigate-outline"
+          label={text.compose.area.locate}
+          busy={locate.busy}
+          onPress={locate.run}
+        />
+      )}
       <Banner message={words.warning} />
     </ConfirmDialog>
   );

@@ -27,7 +27,13 @@ function Waiting({ peer }: { peer: Peer }) {
   const connections = useConnections();
   if (peer.undelivered === 0 || peer.route === "nearby") return null;
   return (
-    <Row style={{ paddingLeft: space.lg, paddingRight: space.xs }}>
+    <Row
+      style={{
+        paddingLeft: space.lg,
+        paddingRight: space.xs,
+        paddingTop: space.sm,
+      }}
+    >
       <Text role="status" variant="caption" color="muted" style={{ flex: 1 }}>
         {peer.route ? words.waiting(peer.undelivered) : words.nearbyOnly}
       </Text>
