@@ -7,7 +7,7 @@ import {
   groupedCode,
   readConnectionCode,
 } from "./connectionCode";
-import { person } from "./testing/people";
+import { person } from "./testing";
 
 const { publicKey } = new Author();
 const code = connectionCodeOf(publicKey);

@@ -13,8 +13,8 @@ import {
   restarted,
   textsOf,
   threadOf,
-} from "./testing/people";
-import type { Person } from "./testing/people";
+} from "./testing";
+import type { Person } from "./testing";
 
 const say = (sender: Person, text: string, postId?: string) =>
   sender.connections.send(threadOf(sender), text, postId);

@@ -8,9 +8,9 @@ import {
   statesOf,
   textsOf,
   threadOf,
-} from "./testing/people";
+} from "./testing";
 import type { Notice } from ".";
-import type { Person } from "./testing/people";
+import type { Person } from "./testing";
 
 function goOnline(server: MemoryRelay, { connections, phone }: Person) {
   const relay = server.relayFor(phone.identity.publicKey!);

@@ -14,9 +14,9 @@ import {
   statesOf,
   textsOf,
   threadOf,
-} from "./testing/people";
+} from "./testing";
 import { Connections } from ".";
-import type { Person } from "./testing/people";
+import type { Person } from "./testing";
 
 /** A neighbour who holds `target`'s key and writes its own requests. */
 function requester(target: Person) {

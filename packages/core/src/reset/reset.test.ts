@@ -1,5 +1,5 @@
 import { Archive } from "../archive";
-import { connectedPair, threadOf } from "../connections/testing/people";
+import { connectedPair, threadOf } from "../connections/testing";
 import { openPhone } from "../phone";
 import { SECRET_NAMES } from "../ports";
 import { Author, deliver, idOf, testJpeg } from "../testing";
