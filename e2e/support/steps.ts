@@ -27,3 +27,46 @@ export async function turnOnNearby(app: App): Promise<void> {
   await expect(app.getByRole("switch", { name: "Discovery" })).toBeChecked();
   await openTab(app, "Feed");
 }
+
+export async function startPost(app: App, text: string): Promise<void> {
+  await app.getByRole("button", { name: "Write a post" }).click();
+  await app.getByLabel("Post text").fill(text);
+}
+
+/** Hands a file to Compose, without waiting for what becomes of it. */
+export async function pickPhoto(
+  app: App,
+  buffer: Buffer,
+  button = "Add a photo",
+): Promise<void> {
+  const page = "page" in app ? app.page() : app;
+  const chooser = page.waitForEvent("filechooser");
+  await app.getByRole("button", { name: button }).click();
+  await (
+    await chooser
+  ).setFiles({ name: "IMG.jpg", mimeType: "image/jpeg", buffer });
+}
+
+export async function signAndPublish(app: App): Promise<void> {
+  await app.getByRole("button", { name: "Sign & Publish" }).click();
+  await app.getByRole("button", { name: "Publish", exact: true }).click();
+  await expect(app.getByLabel("Post text")).toBeHidden();
+}
+
+/** From the feed, and back to it. */
+export async function publish(
+  app: App,
+  text: string,
+  { photo, source }: { photo?: Buffer; source?: string } = {},
+): Promise<void> {
+  await startPost(app, text);
+  if (photo) {
+    await pickPhoto(app, photo);
+    await app.getByRole("button", { name: "Remove the photo" }).waitFor();
+  }
+  if (source) {
+    await app.getByRole("button", { name: "Add a source" }).click();
+    await app.getByRole("textbox", { name: "Source" }).fill(source);
+  }
+  await signAndPublish(app);
+}

@@ -1,10 +1,16 @@
 import { startArchive } from "./archive";
+import { startCompose } from "./compose";
 import { startOnline } from "./online";
 import { startPrivateMessages } from "./privateMessages";
 import type { Service } from "./phone";
 
 /** Started in this order once there is an identity, and stopped in reverse. */
-const SERVICES: Service[] = [startOnline, startPrivateMessages, startArchive];
+const SERVICES: Service[] = [
+  startCompose,
+  startOnline,
+  startPrivateMessages,
+  startArchive,
+];
 
 export const startServices: Service = (phone) => {
   const stops = SERVICES.map((start) => start(phone)).reverse();

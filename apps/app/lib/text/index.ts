@@ -1,6 +1,7 @@
 import { describeError, Failure } from "@osf/core/failure";
 import { archive } from "./archive";
 import { common } from "./common";
+import { compose } from "./compose";
 import { connections } from "./connections";
 import { dates } from "./dates";
 import { feed } from "./feed";
@@ -16,6 +17,7 @@ import { shell } from "./shell";
 /** All that the app says, an area to a file. */
 export const text = {
   common,
+  compose,
   settings,
   rooms,
   connections,

@@ -1,5 +1,6 @@
 import mitt from "mitt";
-import { EMPTY_DRAFT, inputOf } from "./draft";
+import { uuidSchema } from "../records";
+import { EMPTY_DRAFT, inputOf, isBlank } from "./draft";
 import { DraftStore } from "./draftStore";
 import { publishPost } from "./publishPost";
 import type { Phone } from "../phone";
@@ -39,6 +40,12 @@ export class Composer {
 
   get state(): ComposerState {
     return this.current;
+  }
+
+  /** Carries on with the draft, or starts afresh with no area and no room. */
+  enter(roomId?: string): void {
+    if (isBlank(this.current.draft)) this.update({ draft: EMPTY_DRAFT });
+    if (uuidSchema.safeParse(roomId).success) this.edit({ roomId });
   }
 
   /** Ignored while the draft is being published. */

@@ -1,11 +1,10 @@
 import { countCharacters } from "../records";
 import { cleanArea } from "./area";
 import { attempt } from "./inputFailure";
-import { cleanLink, cleanSource, sourceAsSigned } from "./links";
-import { cleanText } from "./postInput";
+import { cleanLink, cleanSource } from "./links";
+import { cleanPost, cleanText } from "./postInput";
 import type { PreparedPhoto } from "../photos";
-import type { InputFailure } from "./inputFailure";
-import type { PostInput } from "./postInput";
+import type { PostContent, PostInput } from "./postInput";
 
 /** A post being written. Null is a part that has not been added. */
 export interface Draft {
@@ -25,14 +24,6 @@ export const EMPTY_DRAFT: Draft = {
   roomId: null,
   photo: null,
 };
-
-/** Each fault beside its field. */
-export interface DraftProblems {
-  text?: InputFailure;
-  links: (InputFailure | undefined)[];
-  source?: InputFailure;
-  area?: InputFailure;
-}
 
 /** Holds nothing that its author would miss. */
 export function isBlank({ text, links, source, photo }: Draft): boolean {
@@ -55,21 +46,22 @@ export function inputOf(draft: Draft): PostInput {
   };
 }
 
-/** The characters that would be signed, which is what the limits count. */
-export function lengthsOf(draft: Draft): { text: number; source: number } {
-  return {
-    text: countCharacters(textOf(draft).trim()),
-    source: countCharacters(sourceAsSigned(draft.source ?? "")),
-  };
+/** The characters that would be signed, which is what the limit counts. */
+export function textLength(draft: Draft): number {
+  return countCharacters(textOf(draft).trim());
 }
 
-export function problemsOf(draft: Draft): DraftProblems {
-  return {
-    text: attempt(() => cleanText(textOf(draft))).problem,
-    links: draft.links.map((link) => attempt(() => cleanLink(link)).problem),
-    source: attempt(() => cleanSource(draft.source ?? "")).problem,
-    area: attempt(() => cleanArea(draft.area ?? "")).problem,
-  };
+/** Why each field, as typed, could not be signed. */
+export const problemIn = {
+  text: (draft: Draft) => attempt(() => cleanText(textOf(draft))).problem,
+  link: (typed: string) => attempt(() => cleanLink(typed)).problem,
+  source: (typed: string) => attempt(() => cleanSource(typed)).problem,
+  area: (typed: string) => attempt(() => cleanArea(typed)).problem,
+};
+
+/** What would be signed, unless a field has a problem. */
+export function contentOf(draft: Draft): PostContent | undefined {
+  return attempt(() => cleanPost(inputOf(draft))).value;
 }
 
 /** What a typed area would be signed as, if it can be. */

@@ -49,18 +49,8 @@ function looksLikeLink(text: string): boolean {
   );
 }
 
-/** The characters that count towards a source's limit. */
-export function sourceAsSigned(typed: string): string {
-  const tidied = tidy(typed);
-  return looksLikeLink(tidied) ? withScheme(tidied) : typed.trim();
-}
-
 /** A link if it reads as one, otherwise a citation, kept as typed. */
 export function cleanSource(typed: string): string | null {
-  const source = within(
-    sourceAsSigned(typed),
-    LIMITS.source,
-    "source_too_long",
-  );
-  return looksLikeLink(tidy(typed)) ? cleanLink(source) : source || null;
+  const source = looksLikeLink(tidy(typed)) ? cleanLink(typed) : typed.trim();
+  return source ? within(source, LIMITS.source, "source_too_long") : null;
 }

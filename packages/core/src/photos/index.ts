@@ -1,5 +1,6 @@
 export { attachablePhotoSize } from "./attachable";
 export type * from "./codec";
+export * from "./flattenPng";
 export * from "./limits";
 export * from "./photoFailure";
 export * from "./preparePhoto";

@@ -1,0 +1,2 @@
+export * from "./photoKinds";
+export * from "./pictures";
