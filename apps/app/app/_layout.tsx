@@ -1,6 +1,7 @@
 import { Appearance } from "../lib/screens/shell/Appearance";
 import { TroubleScreen } from "../lib/screens/shell/TroubleScreen";
 import { bootPhone } from "../lib/state/phone";
+import { finishErasing } from "../lib/state/reset";
 import { startServices } from "../lib/state/services";
 import { text } from "../lib/text";
 import { loadFonts } from "../lib/theme/loadFonts";
@@ -13,7 +14,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 // Both begin before the first draw, and side by side.
 void loadFonts();
-void bootPhone(startServices);
+void bootPhone({ prepare: finishErasing, startServices });
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   return (

@@ -6,6 +6,7 @@ export default function FeedRoute() {
     <FeedScreen
       onWrite={() => router.navigate("/compose")}
       onOpenNearby={() => router.navigate("/nearby")}
+      onOpenRoom={(id) => router.navigate(`/room/${id}`)}
     />
   );
 }

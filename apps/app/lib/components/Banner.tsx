@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { radius, space, useColors } from "../theme";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { Row } from "./Row";
 import { Text } from "./Text";
 import type { Tone } from "./Chip";
 import type { IconName } from "./Icon";
@@ -13,18 +14,25 @@ export const TONE_ICONS: Record<Tone, IconName> = {
   danger: "alert-circle",
 };
 
+interface Action {
+  label: string;
+  onPress(): void;
+}
+
 export function Banner({
   title,
   message,
   tone = "warning",
   icon = TONE_ICONS[tone],
   action,
+  otherAction,
 }: {
   title?: string;
   message: string;
   tone?: Tone;
   icon?: IconName;
-  action?: { label: string; onPress(): void };
+  action?: Action;
+  otherAction?: Action;
 }) {
   const colors = useColors();
   return (
@@ -44,10 +52,12 @@ export function Banner({
           {message}
         </Text>
         {action && (
-          <Button
-            {...action}
-            style={[styles.action, { backgroundColor: colors[tone] }]}
-          />
+          <Row wrap style={styles.actions}>
+            <Button {...action} style={{ backgroundColor: colors[tone] }} />
+            {otherAction && (
+              <Button {...otherAction} variant="quiet" color={tone} />
+            )}
+          </Row>
         )}
       </View>
     </View>
@@ -62,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   words: { flex: 1, gap: 2 },
-  action: { alignSelf: "flex-start", marginTop: space.sm },
+  actions: { marginTop: space.sm },
 });

@@ -3,6 +3,7 @@ import { radius, size, space, themedStyles, useColors } from "../theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import type { Ink } from "../theme";
 import type { IconName } from "./Icon";
 import type { TouchableProps } from "./Touchable";
 
@@ -17,6 +18,7 @@ export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   onPress(): void;
   variant?: keyof typeof INKS;
+  color?: Ink;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -26,6 +28,7 @@ export function Button({
   label,
   onPress,
   variant = "primary",
+  color,
   icon,
   busy,
   style,
@@ -33,7 +36,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
-  const ink = INKS[variant];
+  const ink = color ?? INKS[variant];
   return (
     <Touchable
       aria-busy={busy}
@@ -56,6 +59,7 @@ export function Button({
 const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: size.target,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

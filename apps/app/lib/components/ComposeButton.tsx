@@ -12,7 +12,8 @@ export function ComposeButton(props: { label: string; onPress(): void }) {
   return (
     <IconButton
       {...props}
-      icon="pencil"
+      icon="create-outline"
+      iconSize={26}
       variant="primary"
       style={{
         position: "absolute",

@@ -14,7 +14,7 @@ export function FilterPills<Value extends string>({
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }) {
   const styles = useStyles();
   return (

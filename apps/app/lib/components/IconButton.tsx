@@ -11,6 +11,7 @@ export interface IconButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   variant?: "floating" | "plain" | "primary";
   color?: Ink;
+  iconSize?: number;
 }
 
 export function IconButton({
@@ -18,6 +19,7 @@ export function IconButton({
   label,
   variant = "floating",
   color = variant === "primary" ? "onAccent" : "ink",
+  iconSize = 22,
   style,
   ...rest
 }: IconButtonProps) {
@@ -28,7 +30,7 @@ export function IconButton({
       {...rest}
       style={[styles.circle, styles[variant], style]}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={iconSize} color={color} />
     </Touchable>
   );
 }

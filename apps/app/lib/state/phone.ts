@@ -23,19 +23,25 @@ export function usePhone(): Phone {
   return useContext(PhoneContext)!;
 }
 
-let services: Service;
+interface Lifecycle {
+  /** Runs before each opening of the store. */
+  prepare(ports: PhonePorts): Promise<void>;
+  startServices: Service;
+}
+
+let lifecycle: Lifecycle;
 let close: (() => Promise<void>) | undefined;
 
 async function open(before?: (ports: PhonePorts) => Promise<void>) {
-  const [ports, { safetyKeys }] = await Promise.all([
-    createPhonePorts(),
-    loadSettings(),
-  ]);
+  const ports = await createPhonePorts();
+  const { safetyKeys } = loadSettings();
   await before?.(ports);
+  await lifecycle.prepare(ports);
   const phone = await openPhone(ports, { safetyKeys });
   let stopServices: (() => unknown) | undefined;
   const startOnceOnboarded = () => {
-    if (phone.identity.publicKey) stopServices ??= services(phone);
+    if (phone.identity.publicKey)
+      stopServices ??= lifecycle.startServices(phone);
   };
   phone.store.events.on("changed", startOnceOnboarded);
   const unwatch = watchStore(phone.store);
@@ -67,7 +73,7 @@ export async function restartPhone(
   }
 }
 
-export function bootPhone(startServices: Service): Promise<void> {
-  services = startServices;
+export function bootPhone(steps: Lifecycle): Promise<void> {
+  lifecycle = steps;
   return restartPhone();
 }

@@ -1,5 +1,6 @@
 import { startArchive } from "./archive";
 import { startCompose } from "./compose";
+import { startNearby } from "./nearby";
 import { startOnline } from "./online";
 import { startPrivateMessages } from "./privateMessages";
 import type { Service } from "./phone";
@@ -10,6 +11,7 @@ const SERVICES: Service[] = [
   startOnline,
   startPrivateMessages,
   startArchive,
+  startNearby,
 ];
 
 export const startServices: Service = (phone) => {

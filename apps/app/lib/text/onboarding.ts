@@ -1,5 +1,5 @@
 export const onboarding = {
-  headline: "News that travels when the internet does not",
+  headline: "News without the internet",
   promises: "No account · Phone to phone · Signed",
   start: "Get started",
   title: "Choose a name",
@@ -13,4 +13,8 @@ export const onboarding = {
   recallBody:
     "Other phones, relays and archives keep copies. Deleting a post removes only yours.",
   create: "Create identity",
+  ready: "You are ready",
+  fingerprintHint:
+    "This fingerprint appears on all your posts. Anyone can copy a name, but nobody can sign with your key.",
+  skip: "Skip for now",
 };

@@ -20,7 +20,6 @@ export const post = {
   photoProgress: (percent: number) => `${percent}% received`,
 
   notPassed: "Not passed on yet",
-  lookingForPhones: "Looking for phones nearby",
   passedTo: (count: number) => `Passed to ${plural(count, "phone")}`,
   turnOnNearby: "Turn on Nearby",
   sync: {
@@ -32,7 +31,6 @@ export const post = {
   unreadable: "This post cannot be shown",
   damaged: "Its copy on this phone is damaged.",
   notHeld: "This phone does not hold that post",
-  notHeldHint: "It may still arrive from a phone nearby.",
   takenDown: "This post was taken down",
   takenDownHint: "A signed safety update hides it.",
   warned: "Safety warning",
@@ -44,8 +42,8 @@ export const post = {
     open: (host: string) => `Open link to ${host}`,
     title: "Open this link?",
     goesTo: "It goes to",
-    lookalike:
-      "This address uses letters beyond a to z, which can imitate another site.",
+    lookalike: (host: string) =>
+      `It is written ${host}, with letters beyond a to z, which can imitate another site.`,
     privacy: "That site will see your internet address.",
     confirm: "Open",
     malformed: "This link is not a web address that can be opened.",

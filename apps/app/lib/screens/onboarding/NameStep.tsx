@@ -1,10 +1,9 @@
 import { LIMITS } from "@osf/core/records";
 import { useState } from "react";
-import { View } from "react-native";
-import { Banner, Button, Input, Screen, useAction } from "../../components";
+import { Banner, Input, useAction } from "../../components";
 import { usePhone } from "../../state/phone";
 import { text } from "../../text";
-import { size, space } from "../../theme";
+import { Step } from "./Step";
 
 export function NameStep({
   onBack,
@@ -21,19 +20,10 @@ export function NameStep({
     onCreated();
   });
   return (
-    <Screen
+    <Step
       title={words.title}
       onBack={onBack}
-      maxWidth={size.form}
-      footer={
-        <View style={{ padding: space.lg, paddingTop: space.sm }}>
-          <Button
-            label={words.create}
-            busy={create.busy}
-            onPress={create.run}
-          />
-        </View>
-      }
+      next={{ label: words.create, busy: create.busy, onPress: create.run }}
     >
       <Input
         label={words.nameLabel}
@@ -57,6 +47,6 @@ export function NameStep({
         title={words.keyTitle}
         message={words.keyBody}
       />
-    </Screen>
+    </Step>
   );
 }

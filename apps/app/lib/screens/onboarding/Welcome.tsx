@@ -4,15 +4,14 @@ import logo from "../../../assets/splash-icon.png";
 import { Button, Screen, Text } from "../../components";
 import { text } from "../../text";
 import { size, space } from "../../theme";
-import type { ReactNode } from "react";
+import { RestoreButton } from "../settings";
 
 export function Welcome({
   onStart,
-  children,
+  onRestored,
 }: {
   onStart(): void;
-  /** Other ways in. */
-  children?: ReactNode;
+  onRestored(): void;
 }) {
   const words = text.onboarding;
   return (
@@ -32,7 +31,7 @@ export function Welcome({
       </View>
       <View style={styles.actions}>
         <Button label={words.start} onPress={onStart} />
-        {children}
+        <RestoreButton onRestored={onRestored} />
       </View>
     </Screen>
   );

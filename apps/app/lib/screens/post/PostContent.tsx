@@ -1,3 +1,4 @@
+import { linkTarget } from "@osf/core/compose";
 import { isHttpLink } from "@osf/core/records";
 import { StyleSheet, View } from "react-native";
 import {
@@ -14,7 +15,6 @@ import { useStoreChanges } from "../../state/storeChanges";
 import { text } from "../../text";
 import { space } from "../../theme";
 import { Detail } from "./Detail";
-import { linkTarget } from "./linkTarget";
 import { PostLink } from "./PostLink";
 import type { Post } from "@osf/core/feed";
 import type { ReactNode } from "react";

@@ -1,9 +1,11 @@
+import { linkTarget } from "@osf/core/compose";
 import { openURL } from "expo-linking";
 import { useState } from "react";
 import { View } from "react-native";
 import {
   Banner,
   ConfirmDialog,
+  isolate,
   showToast,
   Text,
   Touchable,
@@ -11,7 +13,6 @@ import {
 import { text } from "../../text";
 import { size } from "../../theme";
 import { Detail } from "./Detail";
-import { linkTarget } from "./linkTarget";
 import type { IconName } from "../../components";
 
 /** Opens only after showing where it really goes. */
@@ -52,7 +53,9 @@ export function PostLink({
             <Text color="muted">{words.goesTo}</Text>
             <Text variant="subheading">{target.host}</Text>
           </View>
-          {target.mayImitate && <Banner message={words.lookalike} />}
+          {target.unicodeHost && (
+            <Banner message={words.lookalike(isolate(target.unicodeHost))} />
+          )}
           <Text variant="mono" color="muted" numberOfLines={4}>
             {target.href}
           </Text>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { Row } from "../../components";
+import { Button, Row } from "../../components";
+import { turnOnDiscovery, useDiscoveryOn } from "../../state/nearby";
 import { text } from "../../text";
 import { space, themedStyles } from "../../theme";
 import { Detail } from "./Detail";
@@ -14,6 +15,7 @@ const SYNC_LOOKS = {
 /** How far one's own post has got. */
 export function PostReach({ post }: { post: Post }) {
   const styles = useStyles();
+  const discoveryOn = useDiscoveryOn();
   const passed = post.passedTo > 0;
   return (
     <Row wrap style={styles.reach}>
@@ -25,6 +27,13 @@ export function PostReach({ post }: { post: Post }) {
           {text.post.sync[post.syncState]}
         </Detail>
       </View>
+      {!passed && !discoveryOn && (
+        <Button
+          variant="secondary"
+          label={text.post.turnOnNearby}
+          onPress={turnOnDiscovery}
+        />
+      )}
     </Row>
   );
 }

@@ -8,7 +8,10 @@ import {
 } from "../../components";
 import { usePhone } from "../../state/phone";
 import { text } from "../../text";
+import { ArchiveRow } from "../archive";
+import { ShareRow } from "../connections";
 import { UnmuteButton } from "../mutes/UnmuteButton";
+import { MissingPost, ReportRow } from "../online";
 import { DrawingGuard } from "./DrawingGuard";
 import { DeleteRow, ExportButton, MuteRow } from "./PostActions";
 import { ORIGIN_ICONS } from "./PostCard";
@@ -61,7 +64,10 @@ function Reading({ post, onBack }: { post: Post; onBack(): void }) {
       )}
       <ExportButton id={post.id} />
       <SettingsCard>
+        <ArchiveRow postId={post.id} />
+        <ShareRow postId={post.id} />
         {!post.isOwn && <MuteRow post={post} onDone={onBack} />}
+        {!post.isOwn && <ReportRow postId={post.id} />}
         <DeleteRow id={post.id} onDone={onBack} />
       </SettingsCard>
       <SignatureCard post={post} />
@@ -90,15 +96,7 @@ function Content({ id, onBack }: Props) {
   const words = text.post;
   if (!post && posts.held(id))
     return <Unreadable id={id} onBack={onBack} hint={words.damaged} />;
-  if (!post) {
-    return (
-      <EmptyState
-        icon="help-circle-outline"
-        title={words.notHeld}
-        hint={words.notHeldHint}
-      />
-    );
-  }
+  if (!post) return <MissingPost id={id} />;
   if (post.standing === "takenDown") {
     return (
       <EmptyState

@@ -2,15 +2,14 @@ import { Stack } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Loading, ToastHost } from "../../components";
-import { PhoneContext, restartPhone, useBoot } from "../../state/phone";
-import { text } from "../../text";
+import { PhoneContext, useBoot } from "../../state/phone";
 import { useColors, useIsWide } from "../../theme";
 import { useFontsLoaded } from "../../theme/loadFonts";
 import { useReducedMotion } from "../../theme/motion";
 import { Onboarding } from "../onboarding/Onboarding";
 import { Appearance } from "./Appearance";
+import { BootFailure } from "./BootFailure";
 import { Sidebar } from "./Sidebar";
-import { TroubleScreen } from "./TroubleScreen";
 import type { Phone } from "@osf/core/phone";
 
 function Routes() {
@@ -58,11 +57,7 @@ export function Shell() {
       ) : boot.status === "open" ? (
         <OpenPhone phone={boot.phone} />
       ) : (
-        <TroubleScreen
-          title={text.shell.bootFailed}
-          error={boot.error}
-          onRetry={() => restartPhone()}
-        />
+        <BootFailure error={boot.error} />
       )}
       <ToastHost />
     </Appearance>
