@@ -22,12 +22,12 @@ export const compose = {
     `It says ${date}, and that date is signed into your post. Correct it in the phone's settings if you can. The post will travel either way.`,
   tools: {
     label: "Add to the post",
-    library: "Add a photo",
-    camera: "Take a photo",
-    link: "Add a link",
-    source: "Add a source",
-    area: "Share an area",
-    room: "Choose a room",
+    library: { label: "Add a photo", caption: "Photo" },
+    camera: { label: "Take a photo with the camera", caption: "Camera" },
+    link: { label: "Add a link", caption: "Link" },
+    source: { label: "Add a source", caption: "Source" },
+    area: { label: "Share an area", caption: "Area" },
+    room: { label: "Choose a room", caption: "Room" },
   },
   photo: {
     steps: {
@@ -38,8 +38,8 @@ export const compose = {
     facts: (width: number, height: number, bytes: number) =>
       `${count(width)} × ${count(height)} · ${
         bytes < 999_500
-          ? `${Math.ceil(bytes / 1e3)} KB`
-          : `${(bytes / 1e6).toFixed(1)} MB`
+          ? `${Math.ceil(bytes / 1e3)}\u00a0KB`
+          : `${(bytes / 1e6).toFixed(1)}\u00a0MB`
       }`,
     stripped: "Location and camera details removed",
     remove: "Remove the photo",
@@ -63,11 +63,13 @@ export const compose = {
   link: {
     label: (place: number) => `Link ${place} of ${LIMITS.links}`,
     placeholder: "example.org/page",
+    check: (place: number) => `Check link ${place} before publishing.`,
     remove: (place: number) => `Remove link ${place}`,
   },
   source: {
     label: "Source",
     placeholder: "A link, or who said it and where",
+    check: "Check the source before publishing.",
     remove: "Remove the source",
   },
   area: {
@@ -79,6 +81,7 @@ export const compose = {
     hint: "Public. Coordinates are rounded to about 1 km.",
     sharedAs: (label: string) => `Shared as ${label}`,
     locate: "Use my location",
+    check: "Check the area before publishing.",
     remove: "Remove the area",
   },
   room: {

@@ -184,6 +184,16 @@ describe("publishing a draft", () => {
     expect(bodies(phone)).toHaveLength(1);
   });
 
+  test("signs what was reviewed, not a photo that came later", async () => {
+    const phone = await testPhone();
+    const composer = await Composer.open(phone);
+    composer.edit({ text: "Words only" });
+    const reviewed = composer.state.draft;
+    composer.edit({ photo });
+    await composer.publish(reviewed);
+    expect(bodies(phone)).toMatchObject([{ photoHash: null }]);
+  });
+
   test("leaves the post or the draft, never both or neither, wherever a kill falls", async () => {
     const outcomes = new Set();
     for (let writes = 0; writes < 12; writes++) {

@@ -79,9 +79,12 @@ export class Composer {
     this.edit(EMPTY_DRAFT);
   }
 
-  /** A call during another joins it. After a failure the draft is as it was. */
-  publish(): Promise<string> {
-    this.publishing ??= this.publishDraft(this.current.draft);
+  /**
+   * Signs the draft as it was `reviewed`, whatever has reached it since. A call
+   * during another joins it. After a failure the draft is as it was.
+   */
+  publish(reviewed = this.current.draft): Promise<string> {
+    this.publishing ??= this.publishDraft(reviewed);
     return this.publishing;
   }
 

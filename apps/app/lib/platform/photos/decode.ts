@@ -77,7 +77,8 @@ async function hasTransparency(image: ImageRef): Promise<boolean> {
 }
 
 /** The manipulator cannot paint a background, and Android's comes out black. */
-async function onWhite(image: ImageRef): Promise<ImageRef> {
+async function opaqueCopy(image: ImageRef): Promise<ImageRef> {
+  if (!(await hasTransparency(image))) return render(image);
   const png = await save(image, SaveFormat.PNG, 1);
   const flattened = await flattenPng(await png.bytes(), pause);
   const folder = new Directory(Paths.cache, FLATTENING_FOLDER);
@@ -96,11 +97,12 @@ export async function decode(
 ): Promise<Picture> {
   // Resized even when it fits: iOS otherwise skips the redraw, and the
   // original's own colour profile would be carried over.
-  let image = await consuming(await loadUpright(uri), (upright) =>
+  const fitted = await consuming(await loadUpright(uri), (upright) =>
     render(upright, fitPhoto(upright)),
   );
-  if (header.mayBeTransparent && (await hasTransparency(image)))
-    image = await consuming(image, onWhite);
+  const image = header.mayBeTransparent
+    ? await consuming(fitted, opaqueCopy)
+    : fitted;
   return {
     encodeJpeg: async (quality) =>
       (await save(image, SaveFormat.JPEG, quality)).bytes(),

@@ -46,6 +46,8 @@ export async function erasePhotoCaches(): Promise<void> {
 export const pickPhoto: PickPhoto = async (origin, onStep) => {
   let original: File | undefined;
   try {
+    // The picker closes before it has copied, or downloaded, the file.
+    onStep("checking");
     const uri = (await launch(origin)).assets?.[0]?.uri;
     if (!uri) return null;
     original = new File(uri);

@@ -3,6 +3,8 @@ import { device } from "./device";
 
 export const Paths = { document: "/documents", cache: "/cache" };
 
+export const FileMode = { ReadOnly: "r" };
+
 class Entry {
   uri: string;
 
@@ -40,6 +42,17 @@ export class File extends Entry {
   /** As on Android, a full disk cuts it short and reports nothing. */
   write(bytes: Uint8Array): void {
     device.files.set(this.uri, bytes.slice(0, device.freeBytes));
+  }
+
+  open() {
+    const bytes = device.files.get(this.uri)!;
+    return {
+      offset: 0,
+      readBytes(length: number) {
+        return bytes.slice(this.offset, (this.offset += length));
+      },
+      close() {},
+    };
   }
 
   async bytes(): Promise<Uint8Array> {

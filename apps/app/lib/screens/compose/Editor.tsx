@@ -16,7 +16,7 @@ import { Toolbar } from "./Toolbar";
 import { useLocating } from "./useLocating";
 import { usePhotoPicking } from "./usePhotoPicking";
 import type { Review } from "./ReviewDialog";
-import type { Composer } from "@osf/core/compose";
+import type { Composer, Draft } from "@osf/core/compose";
 
 const words = text.compose;
 
@@ -32,19 +32,24 @@ export function Editor({
   const [dialog, setDialog] = useState<"room" | "discard" | Review>();
   /** Counts refused attempts. Until one, a half-typed field is not a fault. */
   const [attempts, setAttempts] = useState(0);
+  const [refused, setRefused] = useState<Draft>();
   const blank = useCompose(({ draft }) => isBlank(draft));
   const closeDialog = () => setDialog(undefined);
 
   function review() {
     const { draft } = composer.state;
     const content = contentOf(draft);
-    if (!content || locating.busy) return setAttempts(attempts + 1);
+    photo.dismiss();
+    if (!content || locating.busy) {
+      setRefused(draft);
+      return setAttempts(attempts + 1);
+    }
     Keyboard.dismiss();
-    setDialog({ content, photo: draft.photo });
+    setDialog({ content, draft });
   }
 
-  async function publish() {
-    await composer.publish();
+  async function publish(reviewed: Draft) {
+    await composer.publish(reviewed);
     onDone();
     showToast(words.published);
   }
@@ -52,7 +57,6 @@ export function Editor({
   function discard() {
     locating.setArea(null);
     composer.discard();
-    setAttempts(0);
   }
 
   async function close() {
@@ -80,7 +84,7 @@ export function Editor({
         )
       }
       footer={
-        <Footer attempts={attempts} busy={!!photo.step} onPublish={review}>
+        <Footer refused={refused} busy={!!photo.step} onPublish={review}>
           <PhotoStatus {...photo} />
           <Toolbar
             {...{ composer, photo, locating }}

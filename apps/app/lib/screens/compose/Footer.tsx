@@ -5,9 +5,23 @@ import { Button, Row, Text } from "../../components";
 import { useCompose } from "../../state/compose";
 import { text } from "../../text";
 import { space } from "../../theme";
+import type { Draft } from "@osf/core/compose";
 import type { ReactNode } from "react";
 
 const words = text.compose;
+
+/** A field's own message may be behind the keyboard, so this points to it. */
+function faultIn(draft: Draft, wasRefused: boolean): string | undefined {
+  const problem = problemIn.text(draft);
+  if (problem && (wasRefused || problem !== "text_empty"))
+    return words.failures[problem];
+  if (!wasRefused) return undefined;
+  const link = draft.links.findIndex(problemIn.link);
+  if (link >= 0) return words.link.check(link + 1);
+  return problemIn.source(draft.source ?? "")
+    ? words.source.check
+    : words.area.check;
+}
 
 function Counter() {
   const used = useCompose(({ draft }) => textLength(draft));
@@ -24,22 +38,23 @@ function Counter() {
 
 /** Stays above the keyboard, under the thumb. */
 export function Footer({
-  attempts,
+  refused,
   busy,
   onPublish,
   children,
 }: {
-  attempts: number;
+  /** The draft that publishing was last refused for. */
+  refused?: Draft;
   busy: boolean;
   onPublish(): void;
   children: ReactNode;
 }) {
-  const problem = useCompose(({ draft }) => problemIn.text(draft));
+  const fault = useCompose(({ draft }) => faultIn(draft, draft === refused));
   return (
     <View style={styles.footer}>
-      {problem && (attempts > 0 || problem !== "text_empty") && (
+      {fault && (
         <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {words.failures[problem]}
+          {fault}
         </Text>
       )}
       {children}

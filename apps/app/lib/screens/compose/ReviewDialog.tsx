@@ -3,8 +3,7 @@ import { Banner, Card, ConfirmDialog, Text } from "../../components";
 import { usePhone } from "../../state/phone";
 import { text } from "../../text";
 import { PostContent, PostPhoto } from "../post";
-import type { PostContent as Content } from "@osf/core/compose";
-import type { PreparedPhoto } from "@osf/core/photos";
+import type { Draft, PostContent as Content } from "@osf/core/compose";
 
 const words = text.compose.review;
 /** The second half of a double tap must not land on Publish, unread. */
@@ -12,18 +11,19 @@ const DOUBLE_TAP_MS = 350;
 
 export interface Review {
   content: Content;
-  photo: PreparedPhoto | null;
+  draft: Draft;
 }
 
 /** The warning, over exactly what will be signed. */
 export function ReviewDialog({
   content,
-  photo,
+  draft,
   onPublish,
   onClose,
-}: Review & { onPublish(): Promise<void>; onClose(): void }) {
+}: Review & { onPublish(draft: Draft): Promise<void>; onClose(): void }) {
   const { identity, ports } = usePhone();
   const { displayName, fingerprint } = identity.profile()!;
+  const { photo } = draft;
   const [armed, setArmed] = useState(false);
   useEffect(
     () => ports.clock.after(DOUBLE_TAP_MS, () => setArmed(true)),
@@ -35,7 +35,7 @@ export function ReviewDialog({
       cancelLabel={words.back}
       confirmLabel={words.confirm}
       disabled={!armed}
-      onConfirm={onPublish}
+      onConfirm={() => onPublish(draft)}
       onClose={onClose}
     >
       <Banner message={words.warning} />

@@ -1,26 +1,34 @@
 import { LIMITS } from "@osf/core/records";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
-import { IconButton } from "../../components";
+import { Icon, Text, Touchable } from "../../components";
 import { useCompose } from "../../state/compose";
 import { text } from "../../text";
-import { radius, space, themedStyles } from "../../theme";
+import { radius, size, space, themedStyles } from "../../theme";
 import type { Locating } from "./useLocating";
 import type { PhotoPicking } from "./usePhotoPicking";
-import type { IconButtonProps } from "../../components";
+import type { TouchableProps } from "../../components";
 import type { Composer } from "@osf/core/compose";
 
-const words = text.compose.tools;
+const { tools } = text.compose;
 
-function Tool({ used, ...button }: IconButtonProps & { used?: boolean }) {
+interface ToolProps extends Omit<TouchableProps, "children"> {
+  /** Filled once the post has this part. */
+  icon: "image" | "camera" | "link" | "document-text" | "location" | "people";
+  words: { label: string; caption: string };
+  used?: boolean;
+}
+
+function Tool({ icon, words, used, ...button }: ToolProps) {
   const styles = useStyles();
   return (
-    <IconButton
-      {...button}
-      variant="plain"
-      color="accent"
-      style={used && styles.used}
-    />
+    <Touchable aria-label={words.label} {...button} style={styles.tool}>
+      <Icon name={used ? icon : `${icon}-outline`} color="accent" />
+      {/* Six must fit across a small phone, like a tab bar's labels. */}
+      <Text color="accent" maxFontSizeMultiplier={1.1} style={styles.caption}>
+        {words.caption}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -46,23 +54,23 @@ export function Toolbar({
     })),
   );
   return (
-    <View role="toolbar" aria-label={words.label} style={styles.pill}>
+    <View role="toolbar" aria-label={tools.label} style={styles.pill}>
       <Tool
-        icon={has.photo ? "image" : "image-outline"}
-        label={words.library}
+        icon="image"
+        words={tools.library}
         used={has.photo}
         disabled={!!photo.step}
         onPress={() => photo.pick("library")}
       />
       <Tool
-        icon="camera-outline"
-        label={words.camera}
+        icon="camera"
+        words={tools.camera}
         disabled={!!photo.step}
         onPress={() => photo.pick("camera")}
       />
       <Tool
-        icon="link-outline"
-        label={words.link}
+        icon="link"
+        words={tools.link}
         used={has.links > 0}
         disabled={has.links >= LIMITS.links}
         onPress={() =>
@@ -70,8 +78,8 @@ export function Toolbar({
         }
       />
       <Tool
-        icon={has.source ? "document-text" : "document-text-outline"}
-        label={words.source}
+        icon="document-text"
+        words={tools.source}
         used={has.source}
         disabled={has.source}
         onPress={() => composer.edit({ source: "" })}
@@ -79,17 +87,12 @@ export function Toolbar({
       <Tool
         role="switch"
         aria-checked={has.area}
-        icon={has.area ? "location" : "location-outline"}
-        label={words.area}
+        icon="location"
+        words={tools.area}
         used={has.area}
         onPress={() => (has.area ? locating.setArea(null) : locating.locate())}
       />
-      <Tool
-        icon={has.room ? "people" : "people-outline"}
-        label={words.room}
-        used={has.room}
-        onPress={onRoom}
-      />
+      <Tool icon="people" words={tools.room} used={has.room} onPress={onRoom} />
     </View>
   );
 }
@@ -97,11 +100,18 @@ export function Toolbar({
 const useStyles = themedStyles((colors) => ({
   pill: {
     flexDirection: "row",
-    justifyContent: "space-between",
     padding: space.xs / 2,
+    paddingHorizontal: space.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.raised,
     boxShadow: colors.glow,
   },
-  used: { backgroundColor: colors.accentFill },
+  tool: {
+    flex: 1,
+    minHeight: size.target + space.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+  },
+  caption: { fontSize: 11, lineHeight: 14 },
 }));

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { pickPhoto } from "../../platform/photos";
 import type { PhotoOrigin } from "../../platform/photos";
 import type { Composer } from "@osf/core/compose";
@@ -11,6 +11,14 @@ export function usePhotoPicking(composer: Composer) {
   const [state, setState] = useState<{ step?: PhotoStep; error?: unknown }>({});
   // One at a time, since each ends by erasing the caches that another would use.
   const picking = useRef(false);
+
+  // A refusal takes room from the page, so it goes when writing resumes.
+  const dismiss = () => setState(({ step }) => ({ step }));
+  useEffect(() => {
+    if (!state.error) return;
+    composer.events.on("changed", dismiss);
+    return () => composer.events.off("changed", dismiss);
+  }, [composer, state.error]);
 
   async function pick(origin: PhotoOrigin): Promise<void> {
     if (picking.current) return;
@@ -27,5 +35,5 @@ export function usePhotoPicking(composer: Composer) {
     }
   }
 
-  return { ...state, pick };
+  return { ...state, pick, dismiss };
 }
