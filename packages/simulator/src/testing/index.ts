@@ -1,5 +1,5 @@
 import { publishPost } from "@osf/core/compose";
-import { crypto, prose, testJpeg } from "@osf/core/testing";
+import { Author, crypto, deliver, prose, testJpeg } from "@osf/core/testing";
 import { World } from "../world";
 import type { AirOptions } from "../air/air";
 import type { SimulatedPhone } from "../phones/simulatedPhone";
@@ -38,6 +38,14 @@ export class Scene extends World {
 
   publish(author: SimulatedPhone, photoBytes = 0): Promise<string> {
     return this.clock.settle(this.startPublishing(author, photoBytes));
+  }
+
+  /** Gives a phone a backlog, each post by a different author. */
+  async fill({ phone }: SimulatedPhone, count: number): Promise<void> {
+    const records = Array.from({ length: count }, () =>
+      new Author().post({ text: prose(this.written++) }),
+    );
+    await this.clock.settle(deliver(phone, records, { ageMs: 0 }));
   }
 
   /** Resolves to the time that it took, or to Infinity. */

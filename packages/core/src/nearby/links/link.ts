@@ -12,6 +12,8 @@ export interface LinkOwner {
   /** Call `begin`, or close the link's stream. */
   onGreeted(link: Link, token: string): void;
   onProgress(link: Link): void;
+  /** The first time that the link is idle. */
+  onSettled(link: Link): void;
   onNote(link: Link, note: Note): void;
   onEnd(link: Link, end: StreamEnd): void;
   /** After `onEnd`, once what had arrived is stored and counted. */
@@ -62,6 +64,11 @@ export class Link {
     return this.around.clock.uptime() - this.openedAt;
   }
 
+  get bytesMoved(): number {
+    const status = this.session?.status();
+    return status ? status.bytesIn + status.bytesOut : 0;
+  }
+
   begin(exchange: Exchange): void {
     const { role, transport } = this.facts;
     this.log(`up: ${transport}, ${role}, ${this.wire.frameBytes} B frames`);
@@ -86,7 +93,7 @@ export class Link {
   progress(): number | null {
     const status = this.session?.status();
     if (!status?.bytesWaiting) return null;
-    const done = status.bytesIn + status.bytesOut - this.bytesWhenIdle;
+    const done = this.bytesMoved - this.bytesWhenIdle;
     return done / (done + status.bytesWaiting);
   }
 
@@ -99,6 +106,7 @@ export class Link {
     if (phase === "closed") return;
     const now = this.around.clock.uptime();
     const idle = phase === "idle";
+    if (idle && this.bytesWhenIdle === 0) this.owner.onSettled(this);
     if (idle) this.bytesWhenIdle = bytesIn + bytesOut;
     if (idle && !this.idle) this.busyMs += now - this.busySince;
     if (!idle && this.idle) this.busySince = now;

@@ -100,11 +100,13 @@ export class LinkManager implements LinkOwner {
   onProgress(link: Link): void {
     const neighbour = link.neighbour!;
     if (neighbour.links.wifi_direct === link) this.slot.current?.followLink();
-    if (neighbour.links.ble === link) {
-      if (link.idle) this.bluetooth.settled(neighbour, link);
-      this.upgrades.consider(link);
-    }
+    if (neighbour.links.ble === link) this.upgrades.consider(link);
     this.around.onChange();
+  }
+
+  onSettled(link: Link): void {
+    if (link.facts.transport === "ble")
+      this.bluetooth.settled(link.neighbour!, link);
   }
 
   onNote(link: Link, note: Note): void {

@@ -1,6 +1,11 @@
 import { Alarm } from "../alarm";
 import { tokenIn } from "../framing/frames";
-import { DIAL_REASONS, headStartMs, reasonToDial } from "../policies/dialling";
+import {
+  DIAL_REASONS,
+  dialGapMs,
+  headStartMs,
+  reasonToDial,
+} from "../policies/dialling";
 import { retryDelayMs } from "../policies/retries";
 import { scanDuty } from "../policies/scanDuty";
 import { MOST_LINKS, whoGivesWay } from "../policies/turns";
@@ -19,8 +24,7 @@ import type { OpenLink, Surroundings } from "../surroundings";
 /** An older sighting is probably of someone who has walked on. */
 const FRESH_SIGHTING_MS = 10_000;
 const WAIT_FOR_ROOM_MS = 1000;
-/** This many visits that find our news known mean that the crowd has it. */
-const FRUITLESS_VISITS = 2;
+const SHARED_REVIEW_MS = 50;
 
 interface Running {
   token: string;
@@ -39,7 +43,7 @@ export class Bluetooth {
   private stirredAt = 0;
   private newsAt = -Infinity;
   private fruitlessVisits = 0;
-  private bringingNewsTo?: Neighbour;
+  private visitedAt = -Infinity;
 
   constructor(
     private readonly radios: RadioPorts,
@@ -84,7 +88,7 @@ export class Bluetooth {
     this.stirredAt = this.newsAt = this.around.clock.uptime();
     this.fruitlessVisits = 0;
     this.scanner.replan();
-    this.review();
+    this.reviewSoon();
   }
 
   /** Ends another link if that is what a new one takes, and one has had its turn. */
@@ -102,25 +106,26 @@ export class Bluetooth {
     this.review();
   }
 
-  /** Both sides are up to date. */
+  /** For the first time on this link, both sides are up to date. */
   settled(neighbour: Neighbour, link: Link): void {
     neighbour.failures = 0;
-    if (this.bringingNewsTo !== neighbour) return;
-    this.bringingNewsTo = undefined;
-    const status = link.session!.status();
-    const brought = status.sent + status.photosSent > 0;
-    this.fruitlessVisits = brought ? 0 : this.fruitlessVisits + 1;
+    if (link.facts.role !== "initiator") return;
+    const { sent, received, photosSent, photosReceived } =
+      link.session!.status();
+    const moved = sent + received + photosSent + photosReceived > 0;
+    this.fruitlessVisits = moved ? 0 : this.fruitlessVisits + 1;
+    this.visitedAt = this.around.clock.uptime();
   }
 
   unlinked(neighbour: Neighbour, link: Link, end: StreamEnd): void {
     const endedAt = this.around.clock.uptime();
     if (end === "version") neighbour.incompatible = true;
     else if (end === "done") neighbour.visit = { endedAt, finished: link.idle };
+    else if (end === "busy") this.rest(neighbour);
     else if (end !== "duplicate") {
       // Who knows what got through: it is a stranger again, once it is seen.
-      if (end !== "busy") neighbour.visit = undefined;
-      if (end !== "busy" && neighbour.sighting)
-        neighbour.sighting.at = -Infinity;
+      neighbour.visit = undefined;
+      if (neighbour.sighting) neighbour.sighting.at = -Infinity;
       this.rest(neighbour);
     }
     if (!this.running) return;
@@ -150,8 +155,13 @@ export class Bluetooth {
     if (token === this.running?.token) return;
     this.neighbours.sighted(event.address, token);
     this.around.onChange();
-    // A crowd reports hundreds of sightings a second, so they share a review.
-    if (!this.nextReview.isSet) this.nextReview.set(50, () => this.review());
+    this.reviewSoon();
+  }
+
+  /** Sightings and posts can come hundreds a second, so they share a review. */
+  private reviewSoon(): void {
+    if (this.running && !this.nextReview.isSet)
+      this.nextReview.set(SHARED_REVIEW_MS, () => this.review());
   }
 
   private rest(neighbour: Neighbour): void {
@@ -182,8 +192,10 @@ export class Bluetooth {
       isIphone: conditions.platform === "ios",
       advertising: conditions.canAdvertise && !this.advertiser.isFailing,
       links: this.links().length,
-      newsAt: this.fruitlessVisits < FRUITLESS_VISITS ? this.newsAt : -Infinity,
+      newsAt: this.newsAt,
+      fruitlessVisits: this.fruitlessVisits,
     };
+    const earliest = this.visitedAt + dialGapMs(self);
     const wanted = this.neighbours.all.flatMap((neighbour) => {
       const { sighting, links, incompatible } = neighbour;
       if (!sighting || now - sighting.at > FRESH_SIGHTING_MS) return [];
@@ -194,6 +206,7 @@ export class Bluetooth {
       const dueAt = this.connections.isConnectedTo(sighting.address)
         ? Infinity
         : Math.max(
+            earliest,
             neighbour.restsUntil,
             neighbour.wantedSince! + headStartMs(self, neighbour, reason),
           );
@@ -212,7 +225,6 @@ export class Bluetooth {
     reason: DialReason,
   ): Promise<void> {
     this.dialling = neighbour;
-    if (reason === "news") this.bringingNewsTo = neighbour;
     this.around.log.add(`dialling: ${reason}`);
     this.around.onChange();
     const connected = await this.connections.dial(neighbour, address);

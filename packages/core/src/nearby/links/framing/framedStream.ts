@@ -33,9 +33,10 @@ export interface StreamOwner {
 const ANSWER_WITHIN_MS = 5000;
 /** A stack that is told to disconnect throws away what it has yet to send. */
 const LINGER_MS = 1000;
-const WINDOW_BYTES = 8192;
-const WINDOW_FRAMES = { least: 16, most: 64 };
-const GRANTS_PER_WINDOW = 4;
+/** The fastest link at its slowest round trip, and little to delay urgent bytes. */
+const WINDOW_BYTES = 12_288;
+const WINDOW_FRAMES = { least: 24, most: 72 };
+const GRANTS_PER_WINDOW = 6;
 /** Enough for the next write to fill out the last frame of this one. */
 const LOW_WATER_FRAMES = 2;
 

@@ -19,8 +19,10 @@ export interface Dialler {
   isIphone: boolean;
   advertising: boolean;
   links: number;
-  /** When this phone last stored something that the crowd may still lack. */
+  /** When this phone last stored something. */
   newsAt: number;
+  /** Its dials in a row, since then, that moved nothing. */
+  fruitlessVisits: number;
 }
 
 export interface Candidate {
@@ -33,6 +35,10 @@ const HIGHER_TOKEN_WAITS_MS = 5000;
 const SHORTEST_ABSENCE_MS = 10_000;
 /** With fewer links a phone could be cut off from what the crowd passes round. */
 const ENOUGH_COMPANY = 2;
+/** After this many, the crowd is taken to have our news. */
+const FRUITLESS_VISITS = 2;
+const FIRST_GAP_MS = 5000;
+const LONGEST_GAP_MS = 3 * 60_000;
 const REVISIT_MS = 10 * 60_000;
 /** An Android with news cannot dial an iPhone, so the iPhone looks in sooner. */
 const IPHONE_REVISIT_MS = 2 * 60_000;
@@ -49,10 +55,22 @@ export function reasonToDial(
   if (absentMs < SHORTEST_ABSENCE_MS) return undefined;
   if (!visit.finished) return "unfinished";
   if (self.links < ENOUGH_COMPANY) return "company";
-  if (self.newsAt > visit.endedAt) return "news";
+  if (self.newsAt > visit.endedAt && self.fruitlessVisits < FRUITLESS_VISITS)
+    return "news";
   const revisitMs =
     self.isIphone || !self.advertising ? IPHONE_REVISIT_MS : REVISIT_MS;
   return absentMs >= revisitMs ? "revisit" : undefined;
+}
+
+/**
+ * The least time between dials. In company, each visit that moves nothing is a
+ * sign that the crowd is up to date. Whoever has news, or no company, still
+ * dials at once.
+ */
+export function dialGapMs({ links, fruitlessVisits }: Dialler): number {
+  if (links < ENOUGH_COMPANY || fruitlessVisits < FRUITLESS_VISITS) return 0;
+  const doublings = fruitlessVisits - FRUITLESS_VISITS;
+  return Math.min(FIRST_GAP_MS * 2 ** doublings, LONGEST_GAP_MS);
 }
 
 /** Where both would dial, the higher token gives the lower a head start. */

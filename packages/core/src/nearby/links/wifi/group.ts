@@ -24,7 +24,8 @@ export interface GroupPlan {
   idleMs: number;
   /** This phone owns the group, and is listening. */
   onHosting?(): void;
-  onEnd(linked: boolean): void;
+  /** `link` is there if the group got as far as one. */
+  onEnd(link: Link | undefined): void;
 }
 
 /** One group with one neighbour: from asking for it until it is removed. */
@@ -97,7 +98,7 @@ export class Group {
     if (open) around.log.watch("closing", wifi.closeSocket(open.socket));
     if (this.formed?.isOwner) around.log.watch("closing", wifi.stopListening());
     if (this.ours) this.leave();
-    this.plan.onEnd(open?.link.session !== undefined);
+    this.plan.onEnd(open?.link.session && open.link);
   }
 
   private leave(): void {

@@ -18,9 +18,9 @@ export class GroupSlot {
     if (this.current) return undefined;
     this.current = new Group(this.wifi, this.around, this.openLink, {
       ...plan,
-      onEnd: (linked) => {
+      onEnd: (link) => {
         this.current = undefined;
-        plan.onEnd(linked);
+        plan.onEnd(link);
       },
     });
     return this.current;

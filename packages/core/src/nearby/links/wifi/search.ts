@@ -77,9 +77,9 @@ export class Search {
     const group = this.slot.claim({
       withinMs: INVITATION_MS,
       idleMs: IDLE_MS,
-      onEnd: (linked) => {
+      onEnd: (link) => {
         this.group = undefined;
-        if (linked) this.invitation = undefined;
+        if (link) this.invitation = undefined;
         else if (this.invitation) this.invitation.status = "failed";
         this.renewal.set(RETRY_MS, () => void this.renew());
         this.around.onChange();

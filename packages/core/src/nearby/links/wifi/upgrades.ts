@@ -12,6 +12,7 @@ import type { GroupSlot } from "./groupSlot";
 const WORTH_A_GROUP_BYTES = 300_000;
 const GIVE_UP_MS = 30_000;
 const IDLE_MS = 3000;
+const NEEDLESS_GROUP_REST_MS = 60_000;
 
 interface Attempt {
   link: Link;
@@ -81,7 +82,7 @@ export class Upgrades {
       withinMs: GIVE_UP_MS,
       idleMs: IDLE_MS,
       onHosting: () => link.sendNote({ type: "offerGroup", seed }),
-      onEnd: (linked) => this.ended(link, linked),
+      onEnd: (wifiLink) => this.ended(link, wifiLink),
     });
     if (!group) return undefined;
     link.log("tries Wi-Fi Direct");
@@ -95,13 +96,19 @@ export class Upgrades {
     void attempt.group.request(() => this.wifi.createGroup(credentials));
   }
 
-  private ended(link: Link, linked: boolean): void {
+  private ended(link: Link, wifiLink: Link | undefined): void {
     const refused = this.attempt?.step === "refused";
     this.attempt = undefined;
-    if (!linked && !refused) link.sendNote({ type: "noGroup" });
-    const failures = linked ? 1 : (this.setbacks.get(link)?.failures ?? 0) + 1;
-    const restsUntil =
-      this.around.clock.uptime() + retryDelayMs(failures, luck(this.around));
+    if (!wifiLink && !refused) link.sendNote({ type: "noGroup" });
+    const before = this.setbacks.get(link)?.failures ?? 0;
+    const paidOff = !!wifiLink && wifiLink.bytesMoved > WORTH_A_GROUP_BYTES / 2;
+    const failures = paidOff ? 1 : before + 1;
+    // What was waiting came some other way, so a quick retry would do no better.
+    const restMs =
+      wifiLink?.idle && !paidOff
+        ? NEEDLESS_GROUP_REST_MS
+        : retryDelayMs(failures, luck(this.around));
+    const restsUntil = this.around.clock.uptime() + restMs;
     this.setbacks.set(link, { failures, restsUntil });
   }
 }
