@@ -59,6 +59,7 @@ export const connections = {
   share: {
     action: "Share to connection",
     none: "You have no accepted connections yet. Add one in the Connections tab.",
+    choose: "Choose who to send this post to.",
     done: "Added to your private thread",
   },
   thread: {

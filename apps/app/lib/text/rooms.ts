@@ -21,8 +21,7 @@ export const rooms = {
     areaHint: "A place name, or coordinates, which are rounded to about 1 km.",
     dated: "Set a date",
     date: "Event date",
-    warning:
-      "A room is public and signed with your key. It cannot be changed or recalled.",
+    warning: "Public, signed with your key, and cannot be recalled.",
     confirm: "Create room",
   },
   failures: {

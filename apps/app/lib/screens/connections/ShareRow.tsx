@@ -23,7 +23,7 @@ function ShareDialog({ postId, onClose }: { postId: string; onClose(): void }) {
   return (
     <Dialog
       title={words.action}
-      message={peers.length === 0 ? words.none : undefined}
+      message={peers.length === 0 ? words.none : words.choose}
       onClose={onClose}
     >
       {share.error && <Banner tone="danger" message={share.error} />}

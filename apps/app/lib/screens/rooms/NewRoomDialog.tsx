@@ -4,7 +4,6 @@ import { createRoom } from "@osf/core/rooms";
 import { format } from "date-fns";
 import { useState } from "react";
 import {
-  Banner,
   Button,
   ConfirmDialog,
   FilterPills,
@@ -73,6 +72,7 @@ export function NewRoomDialog({
   return (
     <ConfirmDialog
       title={words.title}
+      message={words.warning}
       confirmLabel={words.confirm}
       onConfirm={create}
       onClose={onClose}
@@ -124,7 +124,6 @@ export function NewRoomDialog({
           onPress={locate.run}
         />
       )}
-      <Banner message={words.warning} />
     </ConfirmDialog>
   );
 }

@@ -6,7 +6,6 @@ import { StyleSheet, View } from "react-native";
 import {
   Button,
   Card,
-  COMPOSE_BUTTON_CLEARANCE,
   EmptyState,
   Fingerprint,
   presentableName,
@@ -93,7 +92,7 @@ export function RoomsSegment({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: COMPOSE_BUTTON_CLEARANCE },
+  list: { paddingBottom: space.lg },
   item: { paddingHorizontal: space.lg, paddingVertical: 10 },
   facts: { gap: space.sm },
 });
