@@ -3,7 +3,7 @@ import {
   probePrimitives,
   probeVerdicts,
 } from "../apps/app/lib/platform/testing/cryptoProbe";
-import { expect, test } from "./support";
+import { expect, postSaying, publish, test } from "./support";
 import { toolsIn } from "./support/tools";
 
 test("the browser's crypto gives OpenSSL's results and verdicts", async ({
@@ -37,4 +37,21 @@ test("posts survive a relaunch, with nothing in web storage", async ({
   expect(
     [...(await ana.stored()).keys()].filter((key) => key.includes("Storage/")),
   ).toEqual([]);
+});
+
+test("a second tab on the same phone is refused until the first is closed", async ({
+  phone,
+}) => {
+  await expect(phone.page.getByText("No posts yet")).toBeVisible();
+  const second = await phone.page.context().newPage();
+
+  await second.goto(new URL("/phone/?phone=A", phone.page.url()).href);
+  await expect(
+    second.getByText("This phone is open in another tab"),
+  ).toBeVisible();
+  await publish(phone.page, "Written in the first tab.");
+  await phone.page.close();
+  await second.getByRole("button", { name: "Try again" }).click();
+
+  await expect(postSaying(second, "Written in the first tab.")).toBeVisible();
 });

@@ -20,7 +20,10 @@ export const test = base.extend<{ town: Town; phone: BrowserPhone }>({
 });
 
 /** Fails on any axe violation in what the page shows now. */
-export async function expectAccessible(page: Page): Promise<void> {
+export async function expectAccessible(
+  page: Page,
+  { without }: { without?: string } = {},
+): Promise<void> {
   // Text that is still fading in has no contrast to speak of.
   await page.evaluate(() =>
     Promise.allSettled(
@@ -30,7 +33,8 @@ export async function expectAccessible(page: Page): Promise<void> {
         .map(({ finished }) => finished),
     ),
   );
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const axe = new AxeBuilder({ page });
+  const { violations } = await (without ? axe.exclude(without) : axe).analyze();
   expect(
     violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html}`),

@@ -70,3 +70,7 @@ export async function publish(
   }
   await signAndPublish(app);
 }
+
+export function photoIn(post: Locator): Locator {
+  return post.getByRole("img", { name: "Photo attached to the post" });
+}

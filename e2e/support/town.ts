@@ -16,6 +16,7 @@ import type {
 } from "@playwright/test";
 
 const APP_DIR = join(__dirname, "../../apps/app/dist/web");
+const LOCAL_ADDRESS = /^(blob:|data:|(http|ws):\/\/127\.0\.0\.1[:/])/;
 
 export interface PhoneSetup {
   /** Gives the phone an identity. Left out, the app opens at onboarding. */
@@ -96,9 +97,7 @@ export class Town {
     const context = await this.browser.newContext(options);
     this.cleanUps.push(() => context.close());
     const checkAddress = (url: string) => {
-      const { hostname } = new URL(url);
-      if (hostname && hostname !== "127.0.0.1")
-        this.faults.push(`Requested ${url}`);
+      if (!LOCAL_ADDRESS.test(url)) this.faults.push(`Requested ${url}`);
     };
     return context
       .on("weberror", (fault) =>

@@ -22,12 +22,6 @@ export function AdvancedOnlineCard() {
     (!online.account.linked && account.notLinked);
   return (
     <SettingsCard title={text.online.title}>
-      <SettingsRow
-        icon="server-outline"
-        title={server.title}
-        hint={address ?? server.none}
-        onPress={() => setDialog("server")}
-      />
       <Toggle
         label={server.meteredPhotos}
         hint={server.meteredPhotosHint}
@@ -35,6 +29,12 @@ export function AdvancedOnlineCard() {
         onChange={(allowed) =>
           online.setCarriedPhotosOnMetered(allowed).catch(showFailure)
         }
+      />
+      <SettingsRow
+        icon="server-outline"
+        title={server.title}
+        hint={address ?? server.none}
+        onPress={() => setDialog("server")}
       />
       <SettingsRow
         danger
