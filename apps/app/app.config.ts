@@ -1,9 +1,37 @@
+import { z } from "zod";
 import type { ExpoConfig } from "expo/config";
 
 const isDevelopment = process.env.OSF_VARIANT === "development";
 const identifier = isDevelopment
   ? "org.offlinesocialfeed.app.dev"
   : "org.offlinesocialfeed.app";
+
+/** A mistake here would ship an app that is never online, or ignores takedowns. */
+function setting<Value>(
+  name: string,
+  rule: z.ZodType<Value>,
+  expected: string,
+) {
+  const result = rule.safeParse(process.env[name]?.trim() || undefined);
+  if (!result.success) throw new Error(`${name} must be ${expected}.`);
+  return result.data;
+}
+
+const serverUrl = setting(
+  "OSF_SERVER_URL",
+  z.url({ protocol: isDevelopment ? /^https?$/ : /^https$/ }).optional(),
+  "an https:// address (http:// needs OSF_VARIANT=development)",
+);
+
+const safetyKeys = setting(
+  "OSF_SAFETY_KEYS",
+  z
+    .string()
+    .default("")
+    .transform((keys) => keys.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(z.base64().regex(/^[^=]{43}=$/))),
+  "32-byte public keys in base64, separated by commas",
+);
 
 const CAMERA_REASON =
   "The camera takes a photo for a post, or scans a connection code.";
@@ -14,12 +42,37 @@ const config: ExpoConfig = {
   slug: "offline-social-feed",
   scheme: "osf",
   version: "0.1.0",
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: identifier, supportsTablet: true },
-  android: { package: identifier },
-  web: { bundler: "metro", output: "single" },
+  android: {
+    package: identifier,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#08252A",
+    },
+    // Expo's template and libraries ask for these, for work the app never does.
+    blockedPermissions: [
+      "android.permission.CHANGE_NETWORK_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.VIBRATE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+  experiments: { baseUrl: process.env.OSF_WEB_BASE_URL },
   plugins: [
     "expo-router",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: "#000000",
+      },
+    ],
     [
       "expo-camera",
       {
@@ -51,13 +104,12 @@ const config: ExpoConfig = {
       "expo-secure-store",
       { faceIDPermission: FACE_ID_REASON, configureAndroidBackup: false },
     ],
+    "react-native-quick-crypto",
+    "./plugins/withRadios",
+    "./plugins/withoutBackups",
+    ["./plugins/withHttpsOnly", { allowLocalNetwork: isDevelopment }],
   ],
-  extra: {
-    serverUrl: process.env.OSF_SERVER_URL?.trim() || undefined,
-    safetyKeys:
-      process.env.OSF_SAFETY_KEYS?.split(/[\s,]+/).filter(Boolean) ?? [],
-    buildDate: new Date().toISOString(),
-  },
+  extra: { serverUrl, safetyKeys, buildDate: new Date().toISOString() },
 };
 
 export default config;

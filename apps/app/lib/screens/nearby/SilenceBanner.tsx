@@ -1,0 +1,63 @@
+import { Banner, showFailure } from "../../components";
+import { radios } from "../../platform/radios";
+import { useNearby } from "../../state/nearby";
+import { text } from "../../text";
+import type { SettingsPage } from "../../platform/radios/types";
+import type { Silence } from "@osf/core/nearby/links";
+
+const words = text.nearby;
+
+const CURES = {
+  bluetooth_off: "bluetooth",
+  bluetooth_unsupported: undefined,
+  cannot_advertise: "bluetooth",
+  location_off: "location",
+  wifi_off: "wifi",
+} as const;
+
+function settingsButton(page: SettingsPage) {
+  return {
+    label: page === "app" ? words.openSettings : words.settingsPages[page],
+    onPress: () => radios.openSettings(page).catch(showFailure),
+  };
+}
+
+/** One cause of silence and its cure. Amber only where it stops Bluetooth. */
+export function SilenceBanner({ silence }: { silence: Silence }) {
+  const nearby = useNearby((service) => service.nearby);
+  const tone = silence.silences.includes("ble") ? "warning" : "accent";
+
+  if (!("permission" in silence)) {
+    const page = CURES[silence.cause];
+    return (
+      <Banner
+        tone={tone}
+        {...words.silences[silence.cause]}
+        action={page && settingsButton(page)}
+      />
+    );
+  }
+
+  const { name, reason } = words.permissions[silence.permission];
+  if (silence.cause === "permission_blocked")
+    return (
+      <Banner
+        tone={tone}
+        title={words.blocked(name)}
+        message={reason}
+        action={settingsButton("app")}
+      />
+    );
+  return (
+    <Banner
+      tone={tone}
+      title={words.denied(name)}
+      message={reason}
+      action={{
+        label: words.allow,
+        onPress: () => nearby.requestPermissions().catch(showFailure),
+      }}
+      otherAction={settingsButton("app")}
+    />
+  );
+}
