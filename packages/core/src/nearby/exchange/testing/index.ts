@@ -1,0 +1,2 @@
+export * from "./alteringPeer";
+export * from "./streamPair";
