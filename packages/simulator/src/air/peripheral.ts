@@ -9,6 +9,8 @@ const MOST_ADVERT_BYTES = 13;
 
 export class Peripheral {
   readonly events = new Outlet<PeripheralEvent>();
+  /** As when other apps hold every advertising slot. */
+  refusesAdverts = false;
   private advert?: { bytes: Uint8Array; address: string; since: number };
 
   constructor(private readonly radio: Radio) {}
@@ -23,8 +25,8 @@ export class Peripheral {
       subscribe: this.events.subscribe,
       advertise: async (bytes) => {
         radio.requireBluetooth();
-        if (!radio.conditions.canAdvertise)
-          throw new Error("Advertising is not supported.");
+        if (!radio.conditions.canAdvertise || this.refusesAdverts)
+          throw new Error("Advertising is not possible.");
         if (bytes.length > MOST_ADVERT_BYTES)
           throw radio.air.violation("The advert is too large.");
         this.advertise(bytes);

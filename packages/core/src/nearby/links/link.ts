@@ -72,7 +72,8 @@ export class Link {
   begin(exchange: Exchange): void {
     const { role, transport } = this.facts;
     this.log(`up: ${transport}, ${role}, ${this.wire.frameBytes} B frames`);
-    const session = exchange.attach(this.stream, { role });
+    const fast = transport === "wifi_direct";
+    const session = exchange.attach(this.stream, { role, fast });
     this.session = session;
     session.onNote((bytes) => {
       const note = decodeNote(bytes);

@@ -66,7 +66,8 @@ export class LinkManager implements LinkOwner {
     if (!this.rotation.isSet) return this.rotate();
     const { bluetooth, wifiDirect, wifiUpgrade } = abilitiesUnder(conditions);
     this.upgrades.able = wifiUpgrade;
-    if (!wifiDirect) this.stopWifi();
+    if (wifiDirect) this.slot.start();
+    else this.stopWifi();
     if (bluetooth) return this.bluetooth.run(conditions, this.token);
     this.bluetooth.stop();
     this.neighbours.forgetUnlinked();
@@ -173,6 +174,6 @@ export class LinkManager implements LinkOwner {
 
   private stopWifi(): void {
     this.search.stop();
-    this.slot.current?.end();
+    this.slot.stop();
   }
 }

@@ -109,6 +109,11 @@ export class Nearby {
     this.publish();
   }
 
+  /** Visits each neighbour again, for private mail that any might be owed. */
+  seekEveryone(): void {
+    this.manager.bluetooth.seekEveryone();
+  }
+
   /** Holds no keys, names, addresses or content. */
   radioLog(): string {
     return this.log.text();

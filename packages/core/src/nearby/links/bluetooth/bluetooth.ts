@@ -25,6 +25,7 @@ import type { OpenLink, Surroundings } from "../surroundings";
 const FRESH_SIGHTING_MS = 10_000;
 const WAIT_FOR_ROOM_MS = 1000;
 const SHARED_REVIEW_MS = 50;
+const SEEK_MS = 3 * 60_000;
 
 interface Running {
   token: string;
@@ -44,6 +45,7 @@ export class Bluetooth {
   private newsAt = -Infinity;
   private fruitlessVisits = 0;
   private visitedAt = -Infinity;
+  private seekingUntil = -Infinity;
 
   constructor(
     private readonly radios: RadioPorts,
@@ -91,6 +93,12 @@ export class Bluetooth {
     this.reviewSoon();
   }
 
+  /** As for news, but a visit that moves no post says nothing of the others. */
+  seekEveryone(): void {
+    this.seekingUntil = this.around.clock.uptime() + SEEK_MS;
+    this.heardNews();
+  }
+
   /** Ends another link if that is what a new one takes, and one has had its turn. */
   makeRoom(): boolean {
     const links = this.links();
@@ -121,13 +129,13 @@ export class Bluetooth {
     const endedAt = this.around.clock.uptime();
     if (end === "version") neighbour.incompatible = true;
     else if (end === "done") neighbour.visit = { endedAt, finished: link.idle };
-    else if (end === "busy") this.rest(neighbour);
-    else if (end !== "duplicate") {
+    else if (end !== "busy" && end !== "duplicate") {
       // Who knows what got through: it is a stranger again, once it is seen.
       neighbour.visit = undefined;
       if (neighbour.sighting) neighbour.sighting.at = -Infinity;
-      this.rest(neighbour);
     }
+    // A link that settles wipes the slate, so only a run of bad ones adds up.
+    if (end !== "done" || !link.idle) this.rest(neighbour);
     if (!this.running) return;
     this.scanner.forgetSightings();
     this.nextReview.set(0, () => this.review());
@@ -193,7 +201,7 @@ export class Bluetooth {
       advertising: conditions.canAdvertise && !this.advertiser.isFailing,
       links: this.links().length,
       newsAt: this.newsAt,
-      fruitlessVisits: this.fruitlessVisits,
+      fruitlessVisits: now < this.seekingUntil ? 0 : this.fruitlessVisits,
     };
     const earliest = this.visitedAt + dialGapMs(self);
     const wanted = this.neighbours.all.flatMap((neighbour) => {

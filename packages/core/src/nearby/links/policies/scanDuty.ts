@@ -19,7 +19,7 @@ export interface ScanSituation {
 }
 
 const EAGER: ScanDuty = { onMs: 8000, offMs: 2000 };
-const WATCHFUL: ScanDuty = { onMs: 2000, offMs: 5000 };
+const WATCHFUL: ScanDuty = { onMs: 2000, offMs: 10_000 };
 const RESTING: ScanDuty = { onMs: 2000, offMs: 28_000 };
 /** iOS paces a background scan itself, and no timer would run to restart one. */
 const LEFT_TO_IOS: ScanDuty = { onMs: 60_000, offMs: 0 };

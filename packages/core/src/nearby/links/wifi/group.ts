@@ -1,6 +1,5 @@
 import { Alarm } from "../alarm";
 import { frameReader, SOCKET_FRAME_BYTES, withLength } from "./socketFrames";
-import type { Cancel } from "../../../ports";
 import type { Link } from "../link";
 import type {
   WifiAnswer,
@@ -32,7 +31,6 @@ export interface GroupPlan {
 export class Group {
   private readonly deadline: Alarm;
   private readonly retry: Alarm;
-  private readonly unsubscribe: Cancel;
   /** Until Android takes a request of ours, any group is some other app's. */
   private ours = false;
   private formed?: WifiGroup;
@@ -48,7 +46,6 @@ export class Group {
     this.retry = new Alarm(around.clock);
     this.deadline = new Alarm(around.clock);
     this.deadline.set(plan.withinMs, () => this.fail("timed out"));
-    this.unsubscribe = wifi.subscribe((event) => this.onEvent(event));
   }
 
   get hasLink(): boolean {
@@ -87,13 +84,28 @@ export class Group {
       this.deadline.set(this.plan.idleMs, () => link.stream.close());
   }
 
+  onEvent(event: WifiEvent): void {
+    const { open } = this;
+    if (event.type === "group") {
+      // Android also reports "no group" on the way to forming one.
+      if (!event.group && this.formed) this.end();
+      if (event.group && this.ours && !this.formed) this.enter(event.group);
+    } else if (event.type === "opened") {
+      if (!open) this.link(event.socket, event.dialled);
+      else
+        this.around.log.watch("closing", this.wifi.closeSocket(event.socket));
+    } else if (event.type !== "devices" && event.socket === open?.socket) {
+      if (event.type === "data") open.read(event.bytes);
+      else this.end();
+    }
+  }
+
   end(): void {
     if (this.ended) return;
     this.ended = true;
     const { wifi, open, around } = this;
     this.deadline.clear();
     this.retry.clear();
-    this.unsubscribe();
     open?.link.stream.abort("lost");
     if (open) around.log.watch("closing", wifi.closeSocket(open.socket));
     if (this.formed?.isOwner) around.log.watch("closing", wifi.stopListening());
@@ -108,22 +120,6 @@ export class Group {
   private fail(error: unknown): void {
     if (!this.ended) this.around.log.failed("Wi-Fi Direct", error);
     this.end();
-  }
-
-  private onEvent(event: WifiEvent): void {
-    const { open } = this;
-    if (event.type === "group") {
-      // Android also reports "no group" on the way to forming one.
-      if (!event.group && this.formed) this.end();
-      if (event.group && this.ours && !this.formed) this.enter(event.group);
-    } else if (event.type === "opened") {
-      if (!open) this.link(event.socket, event.dialled);
-      else
-        this.around.log.watch("closing", this.wifi.closeSocket(event.socket));
-    } else if (event.type !== "devices" && event.socket === open?.socket) {
-      if (event.type === "data") open.read(event.bytes);
-      else this.end();
-    }
   }
 
   private enter(group: WifiGroup): void {
