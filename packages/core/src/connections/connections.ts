@@ -50,7 +50,12 @@ function refusal(code: ConnectionFailure, message: string) {
 
 /** The people this phone writes to in private, and the threads with them. */
 export class Connections {
-  readonly events = mitt<{ changed: undefined; notice: Notice }>();
+  readonly events = mitt<{
+    changed: undefined;
+    notice: Notice;
+    /** The user has just left something for a peer whom no open link reaches. */
+    stranded: undefined;
+  }>();
   private readonly mailroom: Mailroom;
   private readonly links = new Set<NearbyRoute>();
   private relay?: RelayRoute;
@@ -135,7 +140,7 @@ export class Connections {
       if (known?.state === "accepted") return "already_accepted";
       if (known?.state === "pending_out") return "already_requested";
       if (known?.state === "pending_in") {
-        await mailroom.introduce(known, "accept");
+        await this.introduce(known, "accept");
         return "accepted";
       }
       if (mailroom.count("pending_out") >= MAX_PENDING)
@@ -144,7 +149,7 @@ export class Connections {
           `${MAX_PENDING} requests are unanswered. Cancel one first.`,
         );
       const connection = known ?? (await mailroom.meet(peerKey));
-      await mailroom.introduce(connection, "request");
+      await this.introduce(connection, "request");
       return "requested";
     });
   }
@@ -152,7 +157,7 @@ export class Connections {
   accept(threadId: string): Promise<void> {
     return this.change(threadId, async (connection) => {
       if (connection.state === "pending_in")
-        await this.mailroom.introduce(connection, "accept");
+        await this.introduce(connection, "accept");
     });
   }
 
@@ -194,13 +199,16 @@ export class Connections {
         postId,
         sentAt: Math.round(clock.now()),
       });
+      this.seek(connection);
     });
   }
 
   /** Tries every open route again. A new link or connection does so anyway. */
   resend(threadId: string): void {
     const connection = this.mailroom.book.thread(threadId);
-    if (connection) this.resendTo(connection.peerKey);
+    if (!connection) return;
+    this.resendTo(connection.peerKey);
+    this.seek(connection);
   }
 
   markRead(threadId: string): Promise<void> {
@@ -214,6 +222,16 @@ export class Connections {
 
   private routes(): (NearbyRoute | RelayRoute)[] {
     return this.relay ? [...this.links, this.relay] : [...this.links];
+  }
+
+  private async introduce(connection: Connection, type: "request" | "accept") {
+    await this.mailroom.introduce(connection, type);
+    this.seek(connection);
+  }
+
+  private seek(connection: Connection): void {
+    if (![...this.links].some((link) => link.reaches(connection)))
+      this.events.emit("stranded");
   }
 
   private resendTo(peerKey: string): void {

@@ -51,6 +51,17 @@ test("phones with nothing waiting do not show that they know each other", async 
   expect([...first.sent, ...second.sent]).toEqual([]);
 });
 
+test("a message asks for a wider search only while no link reaches its peer", async () => {
+  const [ana, ben] = await connectedPair();
+  const stranded = jest.fn();
+  ana.connections.events.on("stranded", stranded);
+  await say(ana, "Where are you?");
+  expect(stranded).toHaveBeenCalledTimes(1);
+  await new Meeting(ana, ben).settled();
+  await say(ana, "There you are");
+  expect(stranded).toHaveBeenCalledTimes(1);
+});
+
 test("a stranger hears only a tag that changes on each link, and gains nothing by repeating it", async () => {
   const [ana, ben] = await connectedPair();
   const eve = await person("Eve");
