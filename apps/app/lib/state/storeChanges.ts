@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { Store, Topic } from "@osf/core/store";
+import type { Store, StoreEvents, Topic } from "@osf/core/store";
 
 // An exchange stores many batches a second; screens need not redraw for each.
 const REDRAW_EVERY_MS = 100;
@@ -13,7 +13,7 @@ export function useStoreChanges(...topics: Topic[]): number {
   );
 }
 
-/** Passes the first change on at once, and those that follow it in batches. */
+/** Passes a change on at the next turn, and those that follow it in batches. */
 export function watchStore({ events }: Store): () => void {
   const waiting = new Set<Topic>();
   let pause: ReturnType<typeof setTimeout> | undefined;
@@ -30,12 +30,19 @@ export function watchStore({ events }: Store): () => void {
 
   function onChanged(topic: Topic) {
     waiting.add(topic);
-    if (pause === undefined) flush();
+    pause ??= setTimeout(flush, 0);
+  }
+
+  // A post takes its place in the feed's order only once its batch is stored.
+  function onStored({ items }: StoreEvents["stored"]) {
+    if (items.some(({ kind }) => kind === "post")) onChanged("posts");
   }
 
   events.on("changed", onChanged);
+  events.on("stored", onStored);
   return () => {
     events.off("changed", onChanged);
+    events.off("stored", onStored);
     clearTimeout(pause);
   };
 }

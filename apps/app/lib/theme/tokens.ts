@@ -18,7 +18,7 @@ const light = {
   warning: "#5C3A00",
   warningFill: "#FBE3B0",
   danger: "#A3231B",
-  dangerFill: "rgba(163, 35, 27, 0.1)",
+  dangerFill: "#FBE0DD",
   scrim: "rgba(0, 0, 0, 0.5)",
   glow: "0 12px 32px rgba(10, 90, 102, 0.1)",
   lift: "0 4px 16px rgba(16, 35, 42, 0.2)",

@@ -44,7 +44,7 @@ function Unreadable({ id, damaged }: { id: string; damaged?: boolean }) {
     <Card role="article">
       <Touchable wide onPress={() => openPost(id)} style={BODY}>
         <Text color="muted">{text.post.unreadable}</Text>
-        <SignatureBadge valid={!damaged} />
+        {damaged && <SignatureBadge valid={false} />}
       </Touchable>
     </Card>
   );

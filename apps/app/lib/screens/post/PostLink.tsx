@@ -1,7 +1,6 @@
 import { linkTarget } from "@osf/core/compose";
-import { openURL } from "expo-linking";
 import { useState } from "react";
-import { View } from "react-native";
+import { Linking, View } from "react-native";
 import {
   Banner,
   ConfirmDialog,
@@ -46,7 +45,7 @@ export function PostLink({
         <ConfirmDialog
           title={words.title}
           confirmLabel={words.confirm}
-          onConfirm={() => openURL(target.href)}
+          onConfirm={() => Linking.openURL(target.href)}
           onClose={() => setAsking(false)}
         >
           <View>
