@@ -1,7 +1,7 @@
 import type { Cancel, ClockPort } from "../../ports";
 import type { Channel } from "./wire/channel";
 
-export const STALL_MS = 30_000;
+const STALL_MS = 30_000;
 const LONGEST_WAIT_MS = 180_000;
 // Four links sharing the slowest Bluetooth still manage this each.
 const MS_PER_BYTE = 5;

@@ -1,6 +1,6 @@
 import type { Cancel, ClockPort } from "../../../ports";
 
-export const CLAIM_PATIENCE_MS = 10_000;
+const CLAIM_PATIENCE_MS = 10_000;
 const SWEEP_MS = 2_500;
 
 export interface Claimant {

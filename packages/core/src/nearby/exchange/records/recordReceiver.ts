@@ -1,3 +1,4 @@
+import { equalBytes, toUtf8 } from "../../../bytes";
 import { MAX_HOPS, WINDOW_MS } from "../../../store";
 import { keyOf } from "../catalogue";
 import { demand } from "../violation";
@@ -12,8 +13,10 @@ import type { Carried } from "../wire/batch";
 import type { Message } from "../wire/messages";
 
 /** A neighbour is dropped once it has sent this many more bad records than good. */
-export const TOLERATED_REFUSALS = 500;
+const TOLERATED_REFUSALS = 500;
 const MAX_RECORDS_LEFT = 200_000;
+// Canonical JSON sorts `type` last, and escapes every quote in a post's text.
+const ROOM_END = toUtf8(',"type":"room"}');
 
 interface Page {
   keys: string[];
@@ -26,11 +29,11 @@ interface Page {
  * No honest phone sends these. Storing one would let a neighbour stop a post
  * here for good, since a later, honest copy would be known already.
  */
-function isPastTravelling({ post, ageSeconds = 0 }: Carried): boolean {
-  return (
-    post !== undefined &&
-    (post.hops >= MAX_HOPS || ageSeconds * 1000 > WINDOW_MS)
-  );
+function isPastTravelling({ record, post, ageSeconds = 0 }: Carried): boolean {
+  if ((post?.hops ?? 0) >= MAX_HOPS) return true;
+  // Told from the bytes, since a neighbour can mark a post as anything.
+  const isRoom = equalBytes(record.signed.subarray(-ROOM_END.length), ROOM_END);
+  return !isRoom && ageSeconds * 1000 > WINDOW_MS;
 }
 
 function arrivalOf({ record, post, ageSeconds = 0 }: Carried): Arrival {

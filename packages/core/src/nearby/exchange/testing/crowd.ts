@@ -160,11 +160,21 @@ export class Crowd {
     return new Member(await openPhone(phone.ports, options), options);
   }
 
-  link(a: Member, b: Member, options: StreamPairOptions = BLUETOOTH): Meeting {
+  link(
+    a: Member,
+    b: Member,
+    options: StreamPairOptions & { fast?: boolean } = BLUETOOTH,
+  ): Meeting {
     const pair = streamPair(this.clock, options);
     const sessions: Meeting["sessions"] = [
-      a.exchange.attach(pair.ends[0], { role: "initiator" }),
-      b.exchange.attach(pair.ends[1], { role: "responder" }),
+      a.exchange.attach(pair.ends[0], {
+        role: "initiator",
+        fast: options.fast,
+      }),
+      b.exchange.attach(pair.ends[1], {
+        role: "responder",
+        fast: options.fast,
+      }),
     ];
     return { sessions, pair };
   }

@@ -30,7 +30,7 @@ const HAS_AGE = 0x40;
 const LINE_FEED = 0x0a;
 
 /** What records share, so that a batch of one deflates too. */
-export const DICTIONARY = toUtf8(
+const DICTIONARY = toUtf8(
   '{"authorKey":"=","displayName":"","type":"name","updatedAt":"20Z"}\n' +
     '{"areaLabel":null,"authorKey":"=","createdAt":"20Z","links":[],' +
     '"photoHash":null,"roomId":null,"source":null,"text":""}\n',

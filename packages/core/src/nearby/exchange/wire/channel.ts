@@ -9,11 +9,10 @@ import type { ByteStream, Role } from "../../stream";
 import type { LinkFailure } from "../api";
 import type { LinkKeys } from "./noise";
 
-export const PROTOCOL_VERSION = 1;
-export const MAGIC = toUtf8("OSF");
+const PROTOCOL_VERSION = 1;
+const MAGIC = toUtf8("OSF");
 const PREAMBLE = Uint8Array.of(...MAGIC, PROTOCOL_VERSION);
 
-export const MAX_PLAINTEXT_BYTES = 0xffff - TAG_BYTES;
 // Above all that the protocol's windows let an honest neighbour have in flight.
 const MAX_UNREAD_BYTES = 4_000_000;
 
