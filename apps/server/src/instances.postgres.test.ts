@@ -37,6 +37,7 @@ test("posts, photos and takedowns are shared", async () => {
   expect((await east.call(`GET /media/${hash}`)).bytes.equals(bytes)).toBe(
     true,
   );
+  expect(await east.feedIds()).toEqual([idOf(post)]);
   await west.publish(servers.moderator.safety({ targetPostId: idOf(post) }));
   expect([
     await east.feedIds(),

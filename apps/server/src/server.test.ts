@@ -1,3 +1,4 @@
+import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request } from "node:http";
@@ -6,7 +7,6 @@ import { recordToJson } from "@osf/core/records";
 import { until } from "@osf/core/sync/testing";
 import { Author, idOf } from "@osf/core/testing";
 import { Client } from "./testing/client";
-import { startServerProcess } from "./testing/serverProcess";
 import { manyPosts, Servers } from "./testing/servers";
 
 const servers = new Servers();
@@ -14,19 +14,24 @@ afterEach(servers.tearDown);
 
 test("SIGKILL during uploads loses no accepted post", async () => {
   const location = await servers.location();
-  const doomed = await startServerProcess({ ...location, port: 0 });
-  servers.later(doomed.kill);
+  const doomed = fork(
+    require.resolve("./testing/serve"),
+    [JSON.stringify({ ...location, port: 0 })],
+    { execArgv: ["--import", "tsx"] },
+  );
+  servers.later(() => doomed.kill());
+  const [url] = await once(doomed, "message");
   const accepted = [];
   const uploadUntilKilled = async () => {
-    for (const client = new Client(doomed.url); ;)
+    for (const client = new Client(url); ;)
       accepted.push(
         ...(await client.upload(manyPosts(20))).map(({ id }) => id),
       );
   };
   const uploads = Promise.allSettled([1, 2, 3, 4].map(uploadUntilKilled));
   await until(() => accepted.length >= 400);
-  await doomed.kill();
-  await uploads;
+  doomed.kill("SIGKILL");
+  await Promise.all([uploads, once(doomed, "exit")]);
 
   const served = new Set(await (await servers.start(location)).feedIds());
   expect(accepted.filter((id) => !served.has(id))).toEqual([]);

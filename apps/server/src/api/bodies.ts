@@ -12,16 +12,20 @@ export function jsonBody(limit: number) {
   return express.json({ limit, type: () => true, inflate: false });
 }
 
-/** Lists hold stored records, which are JSON already. */
-export function sendRecords(
-  response: Response,
-  fields: Record<string, string[] | string | null>,
-): void {
+type Fields = Record<string, string[] | string | null>;
+
+/** Lists hold stored records, which are JSON already, and all of it is ASCII. */
+export function renderRecords(fields: Fields): Buffer {
   const members = Object.entries(fields).map(
     ([key, value]) =>
       `"${key}":${Array.isArray(value) ? `[${value.join()}]` : JSON.stringify(value)}`,
   );
-  response.type("json").end(Buffer.from(`{${members.join()}}`, "latin1"));
+  return Buffer.from(`{${members.join()}}`, "latin1");
+}
+
+export function sendRecords(response: Response, body: Fields | Buffer): void {
+  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  response.end(Buffer.isBuffer(body) ? body : renderRecords(body));
 }
 
 export type Checked<Kind extends RecordKind> =

@@ -1,11 +1,18 @@
 import { hashSchema, uuidSchema } from "@osf/core/records";
 import { uploadSchema, WIRE_LIMITS } from "@osf/core/sync/wire";
 import * as z from "zod";
-import { feedPage, findPost } from "../db/repositories/feed";
+import { feedReader, findPost } from "../db/repositories/feed";
 import { addPosts } from "../db/repositories/posts";
 import { roomsPage } from "../db/repositories/rooms";
-import { checkEntries, inOrder, jsonBody, sendRecords } from "./bodies";
+import {
+  checkEntries,
+  inOrder,
+  jsonBody,
+  renderRecords,
+  sendRecords,
+} from "./bodies";
 import { parse, refusal } from "./errors";
+import { pageCache } from "./pageCache";
 import { optionalParameter } from "./query";
 import type { Context } from "../context";
 import type { RecordJson } from "@osf/core/records";
@@ -39,9 +46,15 @@ export function addPostRoutes(
   router: Router,
   { db, gate, now, writer }: Context,
 ): void {
+  const readFeed = feedReader(db);
+  const cached = pageCache(db);
+
   router.get("/feed", async (request, response) => {
     const { cursor, room } = parse(feedQuery, request.query);
-    sendRecords(response, await feedPage(db, cursor, room));
+    const page = await cached(JSON.stringify([cursor, room]), async () =>
+      renderRecords(await readFeed(cursor, room)),
+    );
+    sendRecords(response, page);
   });
 
   router.post(

@@ -8,6 +8,8 @@ export type Flag = 0 | 1;
 export interface Tables {
   server_state: {
     stored_bytes: number;
+    /** Goes up with every write that could change what is served. */
+    revision: number;
     /** Keys the hashes that stand for addresses in `rate_limits`. */
     salt: string;
   };

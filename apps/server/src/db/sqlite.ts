@@ -30,6 +30,9 @@ export function sqliteDialect(dataDir: string): Dialect {
   // A deleted profile or envelope leaves no trace in free pages.
   file.pragma("secure_delete = ON");
   file.pragma("cache_size = -32000");
+  // A batch dirties hundreds of index pages, most of them again and again.
+  file.pragma("wal_autocheckpoint = 16000");
+  file.pragma("temp_store = MEMORY");
 
   // Kysely would prepare every statement afresh.
   const statements = new Map<string, Sqlite.Statement>();

@@ -30,7 +30,7 @@ export class Writer {
     return this.db.transaction().execute(async (tx) => {
       const { stored_bytes: before } = await tx
         .updateTable("server_state")
-        .set((eb) => ({ stored_bytes: eb.ref("stored_bytes") }))
+        .set((eb) => ({ revision: eb("revision", "+", 1) }))
         .returning("stored_bytes")
         .executeTakeFirstOrThrow();
       let total = before;

@@ -1,5 +1,8 @@
 import { syncFailure } from "./failures";
 
+// Browsers escape a space in a host where other platforms throw.
+const HOST = /^([\w.-]+|\[[\da-f:]+\])$/;
+
 function parse(text: string): URL | undefined {
   try {
     return new URL(text.includes("://") ? text : `https://${text}`);
@@ -11,7 +14,13 @@ function parse(text: string): URL | undefined {
 /** One spelling for each server: `https://host[:port][/folder]`. */
 export function cleanAddress(typed: string, httpsOnly: boolean): string {
   const url = parse(typed.trim());
-  if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
+  if (
+    !url ||
+    !/^https?:$/.test(url.protocol) ||
+    !HOST.test(url.hostname) ||
+    url.username ||
+    url.password
+  ) {
     throw syncFailure(
       "address_invalid",
       "That is not a server address like https://feed.example.org.",

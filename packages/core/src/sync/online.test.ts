@@ -18,6 +18,7 @@ test.each([
   ["ftp://feed.example.org", "address_invalid"],
   ["https://feed.example.org@other.example.org", "address_invalid"],
   ["two words", "address_invalid"],
+  ["two%20words", "address_invalid"],
 ])("a release build refuses %j", async (typed, code) => {
   const { online } = await suite.phones.add(null, "Amira", { httpsOnly: true });
   await expect(online.setAddress(typed)).rejects.toMatchObject({ code });

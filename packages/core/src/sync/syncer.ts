@@ -118,8 +118,8 @@ export class Syncer {
     await this.sendRest(pass, true, async () => {
       if (pass.summary.uploaded > before) await this.fetchNewest(pass, true);
       await pass.step(() => this.downloads.rooms());
+      if (asked || this.parts.mayCarryPhotos()) await this.fetchPhotos(pass);
     });
-    if (asked || this.parts.mayCarryPhotos()) await this.fetchPhotos(pass);
     return pass.result();
   }
 

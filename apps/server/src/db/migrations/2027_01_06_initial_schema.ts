@@ -8,7 +8,7 @@ export function initialSchema(engine: Engine): Migration {
   const seq = `seq ${postgres ? "bigserial" : "integer"} primary key`;
   const statements = [
     `create table server_state (
-      stored_bytes bigint not null, salt text not null)`,
+      stored_bytes bigint not null, revision bigint not null, salt text not null)`,
 
     `create table posts (
       ${seq}, id text not null unique, author_key text not null, room_id text,
@@ -68,7 +68,11 @@ export function initialSchema(engine: Engine): Migration {
         await sql.raw(text).execute(db);
       await db
         .insertInto("server_state")
-        .values({ stored_bytes: 0, salt: randomBytes(32).toString("hex") })
+        .values({
+          stored_bytes: 0,
+          revision: 0,
+          salt: randomBytes(32).toString("hex"),
+        })
         .execute();
     },
   };
