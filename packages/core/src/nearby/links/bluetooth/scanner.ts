@@ -4,6 +4,8 @@ import type { ScanDuty } from "../policies/scanDuty";
 import type { CentralPort } from "../radioPorts";
 import type { Surroundings } from "../surroundings";
 
+const IOS_STARTS_APART_MS = 1000;
+
 /** Switches the scan on and off, by a duty that may change at any time. */
 export class Scanner {
   private readonly alarm: Alarm;
@@ -52,7 +54,11 @@ export class Scanner {
     const now = this.around.clock.uptime();
     const earliestStart = this.startedAt + SCAN_STARTS_APART_MS;
     if (!this.scanning) {
-      const at = Math.max(earliestStart, this.stoppedAt + offMs);
+      // iOS has no limit on starts, and may suspend the app within seconds.
+      const at =
+        offMs === 0
+          ? this.startedAt + IOS_STARTS_APART_MS
+          : Math.max(earliestStart, this.stoppedAt + offMs);
       return this.alarm.set(at - now, () => this.beginScan());
     }
     const at = this.stale ? earliestStart : this.startedAt + onMs;

@@ -66,6 +66,7 @@ export class Group {
       if (!this.ended)
         this.retry.set(RETRY_MS, () => void this.request(ask, tries + 1));
     } catch (error) {
+      this.ours = false;
       this.fail(error);
     }
   }
