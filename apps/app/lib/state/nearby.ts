@@ -33,9 +33,10 @@ export function useDiscoveryOn(): boolean {
 }
 
 export function startNearby(phone: Phone): () => Promise<void> {
-  const nearby = new Nearby(phone, radios.ports, {
-    envelopes: connectionsOf(phone).carrier,
-  });
+  const { carrier, events: mail } = connectionsOf(phone);
+  const nearby = new Nearby(phone, radios.ports, { envelopes: carrier });
+  const seekRecipient = () => nearby.seekEveryone();
+  mail.on("stranded", seekRecipient);
   const notices = new Table<true>(phone.store.vault, "notices");
   useNearby.setState({
     nearby,
@@ -57,6 +58,7 @@ export function startNearby(phone: Phone): () => Promise<void> {
   });
   return async () => {
     unsubscribe();
+    mail.off("stranded", seekRecipient);
     await nearby.close();
     await radios.background.stop();
   };

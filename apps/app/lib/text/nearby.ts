@@ -10,7 +10,7 @@ const permissions: Record<RadioPermission, PermissionWords> = {
   bluetooth: {
     name: "Bluetooth",
     reason:
-      "Bluetooth is how this phone finds others and passes posts without the internet. Android calls this permission Nearby devices.",
+      "Bluetooth is how this phone finds others and passes posts without the internet.",
   },
   location: {
     name: "Location",
@@ -52,6 +52,7 @@ export const nearby = {
   },
   permissions,
 
+  androidName: "In Android's settings it is called Nearby devices.",
   allow: "Allow",
   openSettings: "Open settings",
   denied: (name: string) => `${name} permission is needed`,
@@ -144,7 +145,7 @@ export const nearby = {
   screenOff: {
     title: "With the screen off",
     android:
-      "Discovery goes on, and looks less often to spare the battery. A notification shows while it runs, with a Stop button. Some phones end it anyway unless you let this app use the battery without limits.",
+      "Discovery keeps running, and looks less often to spare the battery. A notification shows while it runs, with a Stop button. Some phones end it anyway unless you let this app use the battery without limits.",
     ios: "An iPhone still passes posts, but finds phones slowly, and Android phones cannot find it. Two iPhones may miss each other unless one has the app open. Swiping the app away stops discovery.",
     iosBluetoothOnly:
       "iPhones have no Wi-Fi Direct, so photos go by Bluetooth, which can take a few minutes.",

@@ -24,7 +24,7 @@ function settingsButton(page: SettingsPage) {
 
 /** One cause of silence and its cure. Amber only where it stops Bluetooth. */
 export function SilenceBanner({ silence }: { silence: Silence }) {
-  const nearby = useNearby((service) => service.nearby);
+  const { nearby, state } = useNearby();
   const tone = silence.silences.includes("ble") ? "warning" : "accent";
 
   if (!("permission" in silence)) {
@@ -39,12 +39,16 @@ export function SilenceBanner({ silence }: { silence: Silence }) {
   }
 
   const { name, reason } = words.permissions[silence.permission];
+  const isRenamed =
+    state.conditions?.platform === "android" &&
+    silence.permission !== "location";
+  const message = isRenamed ? `${reason} ${words.androidName}` : reason;
   if (silence.cause === "permission_blocked")
     return (
       <Banner
         tone={tone}
         title={words.blocked(name)}
-        message={reason}
+        message={message}
         action={settingsButton("app")}
       />
     );
@@ -52,7 +56,7 @@ export function SilenceBanner({ silence }: { silence: Silence }) {
     <Banner
       tone={tone}
       title={words.denied(name)}
-      message={reason}
+      message={message}
       action={{
         label: words.allow,
         onPress: () => nearby.requestPermissions().catch(showFailure),

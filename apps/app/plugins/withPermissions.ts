@@ -29,6 +29,11 @@ const PERMISSIONS: Record<string, Record<string, string>> = {
   POST_NOTIFICATIONS: {},
   // React Native takes a wake lock for the service's task, and crashes without.
   WAKE_LOCK: {},
+  // expo-image-picker opens the camera without this only from Android 10.
+  WRITE_EXTERNAL_STORAGE: {
+    "android:maxSdkVersion": "28",
+    "tools:replace": "android:maxSdkVersion",
+  },
 };
 
 /** The permissions imply these, which would hide the app from some phones. */
@@ -58,7 +63,7 @@ function merged<Entry extends { $: { "android:name": string } }>(
   return [...new Map(byName).values()];
 }
 
-const withAndroidRadios: ConfigPlugin = (config) =>
+const withAndroidPermissions: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const { manifest } = mod.modResults;
     manifest["uses-permission"] = merged(
@@ -91,7 +96,7 @@ const withAndroidRadios: ConfigPlugin = (config) =>
     return mod;
   });
 
-const withIosRadios: ConfigPlugin = (config) =>
+const withIosPermissions: ConfigPlugin = (config) =>
   withInfoPlist(config, (mod) => {
     const plist = mod.modResults;
     plist.NSBluetoothAlwaysUsageDescription = BLUETOOTH_REASON;
@@ -109,7 +114,7 @@ const withIosRadios: ConfigPlugin = (config) =>
  * Stands in for react-native-ble-plx's plugin, which leaves out advertising and
  * ends the location permissions before Wi-Fi Direct stops needing them.
  */
-const withRadios: ConfigPlugin = (config) =>
-  withPlugins(config, [withAndroidRadios, withIosRadios]);
+const withPermissions: ConfigPlugin = (config) =>
+  withPlugins(config, [withAndroidPermissions, withIosPermissions]);
 
-export default withRadios;
+export default withPermissions;
