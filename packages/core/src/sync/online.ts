@@ -183,6 +183,12 @@ export class Online {
     }).then((throwAnyFailure) => throwAnyFailure());
   }
 
+  /** Keeps the pages being read, and fetches no photos on a metered network. */
+  syncUnasked(): void {
+    if (this.started && this.network.connected)
+      this.inBackground(() => this.pass((syncer) => syncer.full(false)));
+  }
+
   /** Fetching a room's pages stores their posts, for the room's feed to show. */
   roomFeed(roomId: string): RemoteFeed {
     const feed = this.roomFeeds.get(roomId) ?? this.remoteFeed(roomId);
@@ -270,11 +276,6 @@ export class Online {
       this.syncs--;
       this.changed();
     }
-  }
-
-  private syncUnasked(): void {
-    if (this.started && this.network.connected)
-      this.inBackground(() => this.pass((syncer) => syncer.full(false)));
   }
 
   private lookAgainLater(): void {
