@@ -5,6 +5,9 @@ import { readSafetyKey } from "../../apps/cli/src/operator/safetyKey";
 import type { Town } from "./town";
 import type { SafetyBody, SignedRecord } from "@osf/core/records";
 
+/** Headers for an answer that a test gives in the server's place. */
+export const ANY_ORIGIN = { "Access-Control-Allow-Origin": "*" };
+
 /** Signed with the key that the town's phones and server trust. */
 export function signSafety(
   town: Town,

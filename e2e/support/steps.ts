@@ -74,3 +74,14 @@ export async function publish(
 export function photoIn(post: Locator): Locator {
   return post.getByRole("img", { name: "Photo attached to the post" });
 }
+
+/** The visible button whose name begins with these words. */
+export function buttonStarting(app: App, words: string): Locator {
+  return app
+    .getByRole("button", { name: new RegExp(`^${words}\\b`) })
+    .filter({ visible: true });
+}
+
+export function globalSegment(app: App): Locator {
+  return app.getByRole("radio", { name: "Global" });
+}

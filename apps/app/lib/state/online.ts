@@ -30,15 +30,10 @@ export function onlineOf(phone: Phone): Online {
 
 export const startOnline: Service = (phone) => {
   const online = onlineOf(phone);
-  let connected = false;
   online.start();
-  const unwatch = watchNetwork((network) => {
-    connected = network.connected;
-    online.setNetwork(network);
-  });
+  const unwatch = watchNetwork((network) => online.setNetwork(network));
   const returning = AppState.addEventListener("change", (state) => {
-    // Nobody asked for this sync, so a failure shows in the status alone.
-    if (state === "active" && connected) online.sync().catch(() => {});
+    if (state === "active") online.syncUnasked();
   });
   return () => {
     unwatch();
