@@ -34,6 +34,8 @@ const GROWTH_BETWEEN_PRUNINGS = 5_000;
  */
 export class Catalogue {
   private readonly items = new Map<string, Item>();
+  /** The same items, to be walked in slices without a copy. */
+  private list: Item[] = [];
   private sizeAfterPruning = Infinity;
   private loading?: Promise<void>;
 
@@ -41,6 +43,10 @@ export class Catalogue {
     private readonly phone: Phone,
     private readonly meter: WorkMeter,
   ) {}
+
+  get isInUse(): boolean {
+    return this.loading !== undefined;
+  }
 
   /** Reads the store the first time. `add` keeps up with it from then on. */
   load(): Promise<void> {
@@ -62,6 +68,7 @@ export class Catalogue {
       const word2 = wordAt(key, 2);
       item = { kind, id, authorKey, key, word0, word1, word2 };
       this.items.set(key, item);
+      this.list.push(item);
     }
     return item;
   }
@@ -83,7 +90,7 @@ export class Catalogue {
     await this.load();
     const windowStart = this.phone.store.timeline.now() - WINDOW_MS;
     const set: Item[] = [];
-    await this.meter.each([...this.items.values()], COST.visit, (item) => {
+    await this.meter.each(this.list, COST.visit, (item) => {
       if (set.length < MAX_SET_SIZE && this.isListed(item, windowStart))
         set.push(item);
     });
@@ -95,10 +102,14 @@ export class Catalogue {
     const { items } = this;
     if (items.size < this.sizeAfterPruning + GROWTH_BETWEEN_PRUNINGS) return;
     this.sizeAfterPruning = Infinity;
-    await this.meter.each([...items.values()], COST.visit, (item) => {
-      if (!this.isListed(item, -Infinity) && !this.isNamedPhoto(item))
-        items.delete(item.key);
+    const count = this.list.length;
+    const kept: Item[] = [];
+    await this.meter.each(this.list, COST.visit, (item) => {
+      if (this.isListed(item, -Infinity) || this.isNamedPhoto(item))
+        kept.push(item);
+      else items.delete(item.key);
     });
+    this.list = kept.concat(this.list.slice(count));
     this.sizeAfterPruning = items.size;
   }
 

@@ -44,6 +44,10 @@ describe("a meeting", () => {
     await deliver(a.phone, postsBy(300), { ageMs: 0 });
     const first = await crowd.meet(a, b);
     const second = await crowd.meet(a, b);
+    const passes = [...a.store.posts.entries().values()].map(
+      (each) => each.passedTo,
+    );
+    expect(passes).toEqual(Array(300).fill(1));
     expect(first.sessions[1].status().received).toBe(300);
     expect(second.pair.bytesCarried()).toBeLessThan(300);
   });

@@ -76,6 +76,7 @@ export class Exchange {
 
   private readonly onStored = ({ items, contact }: StoreEvents["stored"]) => {
     const { catalogue } = this.shared;
+    if (!catalogue.isInUse) return;
     const added = items.map((item) => catalogue.add(item));
     const photos = added.flatMap((item) => this.photoOf(item) ?? []);
     void catalogue.prune();

@@ -14,11 +14,11 @@ const asPost = (record, hops = 0, ageSeconds = 0) => ({
   post: { hops, fromGlobal: false },
 });
 
-function bomb(statedLength) {
+function bomb(statedLength, trueLength = 1_000_000) {
   const writer = new FieldWriter();
   writer.uint(0);
   writer.uint(statedLength);
-  writer.raw(deflateSync(new Uint8Array(5_000_000)));
+  writer.raw(deflateSync(new Uint8Array(trueLength)));
   return writer.finish();
 }
 
@@ -155,8 +155,13 @@ describe("after the handshake, only that link ends", () => {
       /inflate/,
     ],
     [
+      "a batch of many blocks",
+      (peer) => peer.push([anyId(1)], bomb(1_000, 4_000_000)),
+      /several/,
+    ],
+    [
       "a batch that admits to being huge",
-      (peer) => peer.push([anyId(1)], bomb(5_000_000)),
+      (peer) => peer.push([anyId(1)], bomb(1_000_000)),
       /too large/,
     ],
     [

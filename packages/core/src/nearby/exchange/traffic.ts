@@ -86,6 +86,7 @@ export class Traffic {
   /** Starts whatever needs only a small message. */
   advance(): void {
     this.recordsOut.openPages();
+    if (this.recordsOut.isQuiet) this.recordsOut.tally.save();
     this.photosIn.advance();
   }
 
@@ -150,6 +151,7 @@ export class Traffic {
   stop(): void {
     this.stopped = true;
     this.pipe.finish();
+    this.recordsOut.tally.save();
     this.photosIn.advance();
     this.link.photoSources.all.delete(this.photosIn);
   }

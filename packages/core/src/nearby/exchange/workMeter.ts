@@ -1,17 +1,18 @@
 /** Estimated milliseconds on a phone with no JIT, for one of each. */
 export const COST = {
   /** Looking at an item: filtering, or a pass of the sort. */
-  visit: 0.002,
+  visit: 0.003,
   catalogue: 0.012,
   cataloguePhoto: 0.06,
   shortId: 0.012,
   /** Adding one id to one coded symbol. */
-  mapping: 0.0015,
+  mapping: 0.001,
   frame: 0.15,
   readRecord: 0.15,
   deflateByte: 0.0016,
   inflateByte: 0.0005,
   admitRecord: 0.6,
+  markPost: 0.8,
 } as const;
 
 const SLICE_MS = 16;

@@ -30,7 +30,11 @@ async function distribute<T>(
   await meter.each(entries, COST.visit, (entry) =>
     (buckets[bucketOf(entry)] ??= []).push(entry),
   );
-  return buckets.flat() as T[];
+  const sorted: T[] = [];
+  await meter.each(buckets, COST.visit, (bucket) => {
+    for (let i = 0; bucket && i < bucket.length; i++) sorted.push(bucket[i]!);
+  });
+  return sorted;
 }
 
 /** Newest first, but each author's first post before anyone's second. */

@@ -5,6 +5,7 @@ import { inMask, MAX_KEYS } from "../wire/messages";
 import { COST } from "../workMeter";
 import { BatchBuilder } from "./batchBuilder";
 import { OfferQueue, rankOf } from "./offerQueue";
+import { PassTally } from "./passTally";
 import { MAX_OPEN_PAGES, MAX_UNCONFIRMED_BATCHES } from "./windows";
 import type { Item } from "../catalogue";
 import type { Link } from "../link";
@@ -35,6 +36,7 @@ interface Page {
 
 /** Offers records a page at a time, and sends those that are pulled. */
 export class RecordSender {
+  readonly tally: PassTally;
   private readonly queue = new OfferQueue();
   private readonly builder: BatchBuilder;
   private readonly pages = new Map<number, Page>();
@@ -45,6 +47,7 @@ export class RecordSender {
   private pageSize = FIRST_KEYS;
 
   constructor(private readonly link: Link) {
+    this.tally = new PassTally(link);
     this.builder = new BatchBuilder(link.phone.store);
   }
 
@@ -146,19 +149,14 @@ export class RecordSender {
   }
 
   onStored({ mask }: Message<"stored">): void {
-    const { counts, phone } = this.link;
+    const { phone } = this.link;
     const confirmed = this.unconfirmed.shift();
     demand(confirmed, "a confirmation of nothing");
     const { page, last } = confirmed;
     const postIds = inMask(page.items, mask)
       .filter((item) => page.uncounted.delete(item) && item.kind === "post")
       .map(({ id }) => id);
-    counts.sent += postIds.length;
-    this.link.track(
-      phone.store.posts.mark(postIds, ({ passedTo }) => ({
-        passedTo: passedTo + 1,
-      })),
-    );
+    this.tally.add(postIds);
     if (!last) return;
     this.pages.delete(page.number);
     this.fitPagesTo(phone.ports.clock.uptime() - page.offeredAt);

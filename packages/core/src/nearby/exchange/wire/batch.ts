@@ -51,12 +51,23 @@ export function encodeBatch(batch: readonly Carried[]): Uint8Array {
   }
   const text = lines.finish();
   writer.uint(text.length);
-  writer.raw(deflateSync(text, { dictionary: DICTIONARY, mem: 2 }));
+  writer.raw(deflate(text));
   return writer.finish();
+}
+
+/** Each further block could make the reader build new tables, for no output. */
+function isOneBlock(deflated: Uint8Array): boolean {
+  return ((deflated[0] ?? 0) & 1) === 1;
+}
+
+function deflate(text: Uint8Array): Uint8Array {
+  const deflated = deflateSync(text, { dictionary: DICTIONARY, mem: 2 });
+  return isOneBlock(deflated) ? deflated : deflateSync(text, { level: 0 });
 }
 
 function inflate(deflated: Uint8Array, length: number): Uint8Array {
   demand(length <= MAX_INFLATED_BYTES, "a batch that is too large");
+  demand(isOneBlock(deflated), "a batch in several deflate blocks");
   const text = new Uint8Array(length);
   let filled = 0;
   const inflater = new Inflate({ dictionary: DICTIONARY }, (part) => {
