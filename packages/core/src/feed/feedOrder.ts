@@ -32,16 +32,15 @@ const INSERTS_BETWEEN_SORTS = 2_000;
 export class FeedOrder {
   private placed: Placed[] = [];
   private members = new Set<Readonly<PostEntry>>();
-  private arrived: string[] = [];
+  private arrived: Readonly<PostEntry>[] = [];
   private insertsLeft = 0;
   /** Undefined when the order must be sorted afresh. */
   private dateOffset?: number;
 
   constructor(private readonly store: Store) {
-    store.events.on("stored", ({ items }) => {
-      for (const { kind, id } of items) {
-        if (kind !== "post") continue;
-        if (this.insertsLeft-- > 0) this.arrived.push(id);
+    store.events.on("postsIndexed", (entries) => {
+      for (const entry of entries) {
+        if (this.insertsLeft-- > 0) this.arrived.push(entry);
         else this.dateOffset = undefined;
       }
     });
@@ -50,11 +49,10 @@ export class FeedOrder {
   /** May hold entries that have since become tombstones. */
   current(): readonly Placed[] {
     const dateOffset = this.store.timeline.dateOffset();
-    for (const id of this.arrived.splice(0)) {
-      const entry = this.store.posts.held(id);
+    for (const entry of this.arrived.splice(0)) {
       // An evicted post that came back still stands in its old place.
-      if (entry && this.members.has(entry)) this.dateOffset = undefined;
-      if (entry && dateOffset === this.dateOffset)
+      if (this.members.has(entry)) this.dateOffset = undefined;
+      if (dateOffset === this.dateOffset)
         this.insert({ entry, shownAt: shownAtOf(entry, dateOffset) });
     }
     if (dateOffset !== this.dateOffset) this.sort(dateOffset);

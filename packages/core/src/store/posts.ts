@@ -23,7 +23,8 @@ export interface PostsOptions {
   /** The most posts by other people to hold. */
   cap: number;
   ownKey(): string | undefined;
-  onChange(): void;
+  /** `added` holds the entries of the posts that the change stored. */
+  onChange(added: PostEntry[]): void;
   /** The last post that named each of these photos has gone. */
   onPhotosUnnamed(hashes: string[]): Promise<void>;
 }
@@ -173,9 +174,12 @@ export class Posts {
   ): Promise<void> {
     const { byId } = this.index;
     const changed = [...changes.values()].filter((entry) => entry !== null);
+    const addedIds: string[] = [];
     let weight = 0;
     for (const entry of changed) {
       const before = byId.get(entry.id);
+      if (entry.state === "held" && before?.state !== "held")
+        addedIds.push(entry.id);
       weight +=
         this.cap.weightOf(entry) - (before ? this.cap.weightOf(before) : 0);
     }
@@ -192,7 +196,7 @@ export class Posts {
       this.byPhoto.delete(hash);
       return hash;
     });
-    this.options.onChange();
+    this.options.onChange(addedIds.map((id) => byId.get(id)!));
     if (unnamed.length > 0) await this.options.onPhotosUnnamed(unnamed);
   }
 }

@@ -42,6 +42,15 @@ describe("taking records in", () => {
     expect(visible(phone)).toHaveLength(2);
   });
 
+  test("the feed holds a post by the time its change is announced", async () => {
+    const phone = await testPhone();
+    const seen = [visible(phone)];
+    phone.store.events.on("changed", () => seen.push(visible(phone)));
+    const [post] = posts(1);
+    await deliver(phone, [post]);
+    expect(seen).toEqual([[], [idOf(post)]]);
+  });
+
   test("a deleted post stays gone after a restart, and takes its photo with it", async () => {
     const phone = await testPhone();
     const { bytes, hash } = testJpeg();

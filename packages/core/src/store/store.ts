@@ -32,6 +32,8 @@ export type Topic =
   "posts" | "names" | "rooms" | "safety" | "photos" | "mutes" | "identity";
 
 export type StoreEvents = {
+  /** Comes before `changed`, so that whatever orders posts is never behind. */
+  postsIndexed: readonly Readonly<PostEntry>[];
   changed: Topic;
   stored: { items: NewItem[]; contact: number };
   /** The user opened a post whose photo has not arrived. */
@@ -65,7 +67,10 @@ export class Store {
     this.posts = new Posts(vault, this.timeline, {
       cap: caps.posts,
       ownKey,
-      onChange: announce("posts"),
+      onChange: (added) => {
+        this.events.emit("postsIndexed", added);
+        this.events.emit("changed", "posts");
+      },
       onPhotosUnnamed: (hashes) => this.photos.remove(hashes),
     });
     this.names = new Names(vault, {
