@@ -2,6 +2,12 @@ import { until } from "@osf/core/sync/testing";
 import { Author, idOf, testJpeg } from "@osf/core/testing";
 import { manyPosts, Servers } from "./testing/servers";
 
+if (!process.env.OSF_TEST_DATABASE_URL) {
+  throw new Error(
+    "Set OSF_TEST_DATABASE_URL, or run this through scripts/withPostgres.sh.",
+  );
+}
+
 const servers = new Servers();
 afterEach(servers.tearDown);
 
@@ -37,7 +43,9 @@ test("posts, photos and takedowns are shared", async () => {
   expect((await east.call(`GET /media/${hash}`)).bytes.equals(bytes)).toBe(
     true,
   );
-  expect(await east.feedIds()).toEqual([idOf(post)]);
+  // Often enough for the page to be cached.
+  for (let i = 0; i < 3; i++)
+    expect(await east.feedIds()).toEqual([idOf(post)]);
   await west.publish(servers.moderator.safety({ targetPostId: idOf(post) }));
   expect([
     await east.feedIds(),

@@ -2,7 +2,7 @@ import { Failure } from "@osf/core/failure";
 import { inert, print, say } from "../terminal";
 import type { StoredReport } from "@osf/server";
 
-export interface ReportsOptions {
+interface ReportsOptions {
   data: string;
   databaseUrl?: string;
   all?: boolean;

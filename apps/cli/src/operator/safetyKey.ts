@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 import { Failure } from "@osf/core/failure";
 import type { KeyObject } from "node:crypto";
 
-export interface SafetyKey {
+interface SafetyKey {
   /** Raw, in base64: what apps and servers are given. */
   publicKey: string;
   seed: Uint8Array;

@@ -18,7 +18,7 @@ export const EFFECTS: Record<SafetyBody["action"], string> = {
   revoke_key: "is hidden for good; this cannot be undone",
 };
 
-export interface SignOptions {
+interface SignOptions {
   key: string;
   action: SafetyBody["action"];
   post?: string;

@@ -1,7 +1,7 @@
 import cors from "cors";
 import express from "express";
 import { rateLimit } from "express-rate-limit";
-import helmet from "helmet";
+import { contentSecurityPolicy, noSniff } from "helmet";
 import { MINUTE_MS } from "../hitCounter";
 import { addAccountRoutes } from "./accounts";
 import { answerErrors, refusal } from "./errors";
@@ -45,17 +45,14 @@ export function createApp(
 ): Express {
   const app = express();
   app.set("trust proxy", context.trustProxy);
-  app.set("etag", false);
+  app.disable("etag").disable("x-powered-by");
   app.use(
-    helmet({
-      contentSecurityPolicy: {
-        useDefaults: false,
-        directives: { defaultSrc: ["'none'"] },
-      },
-      crossOriginResourcePolicy: { policy: "cross-origin" },
-      // Whatever ends TLS knows which names it may promise that for.
-      strictTransportSecurity: false,
+    // Nothing here is a page, whatever bytes an uploaded photo holds.
+    contentSecurityPolicy({
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"] },
     }),
+    noSniff(),
     // Any origin: what is served is public, and tokens are never cookies.
     cors({ maxAge: 7_200 }),
     (_request, response, next) => {

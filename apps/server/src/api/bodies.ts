@@ -15,20 +15,20 @@ export function jsonBody(limit: number) {
 type Fields = Record<string, string[] | string | null>;
 
 /** Lists hold stored records, which are JSON already, and all of it is ASCII. */
-export function renderRecords(fields: Fields): Buffer {
+export function renderRecords(fields: Fields): string {
   const members = Object.entries(fields).map(
     ([key, value]) =>
       `"${key}":${Array.isArray(value) ? `[${value.join()}]` : JSON.stringify(value)}`,
   );
-  return Buffer.from(`{${members.join()}}`, "latin1");
+  return `{${members.join()}}`;
 }
 
-export function sendRecords(response: Response, body: Fields | Buffer): void {
+export function sendRecords(response: Response, body: Fields | string): void {
   response.setHeader("Content-Type", "application/json; charset=utf-8");
-  response.end(Buffer.isBuffer(body) ? body : renderRecords(body));
+  response.end(typeof body === "string" ? body : renderRecords(body), "latin1");
 }
 
-export type Checked<Kind extends RecordKind> =
+type Checked<Kind extends RecordKind> =
   Verified<Kind> | { ok: false; id: string | null; reason: string };
 
 /** Passes each entry through the gate, expecting one of these kinds. */

@@ -1,6 +1,7 @@
 import type { Db } from "../db/schema";
 
 const MOST_BYTES = 8_000_000;
+const MOST_KEYS = 500;
 
 /**
  * Most readers ask for the same few pages. Any write, by any instance, empties
@@ -11,21 +12,26 @@ export function pageCache(db: Db) {
     .selectFrom("server_state")
     .select("revision")
     .compile();
-  let cache = { revision: -1, bytes: 0, pages: new Map<string, Buffer>() };
+  const emptyAt = (revision: number) => ({
+    revision,
+    bytes: 0,
+    pages: new Map<string, string | null>(),
+  });
+  let cache = emptyAt(-1);
 
-  return async (key: string, render: () => Promise<Buffer>) => {
+  return async (key: string, render: () => Promise<string>) => {
     const { revision } = (await db.executeQuery(readRevision)).rows[0]!;
-    if (revision !== cache.revision || cache.bytes > MOST_BYTES)
-      cache = { revision, bytes: 0, pages: new Map() };
+    const isFull = cache.bytes > MOST_BYTES || cache.pages.size > MOST_KEYS;
+    if (isFull || revision !== cache.revision) cache = emptyAt(revision);
     // Held on to, so that a slow render cannot land in a later revision's cache.
     const current = cache;
-    let page = current.pages.get(key);
-    if (!page) {
-      page = await render();
-      current.pages.set(key, page);
-      // Small buffers share a slab, and keep all of it alive.
-      current.bytes += page.buffer.byteLength;
-    }
+    const held = current.pages.get(key);
+    if (held) return held;
+    const page = await render();
+    // Kept from its second reading, so that a crawl of old pages costs nothing.
+    const isPopular = held === null;
+    current.pages.set(key, isPopular ? page : null);
+    if (isPopular) current.bytes += page.length;
     return page;
   };
 }

@@ -27,7 +27,9 @@ test("only a trusted key takes a post down, and the newest update wins in any or
   ).toMatchObject([
     { status: "rejected", reason: "not signed by a trusted safety key" },
   ]);
-  expect(await served()).toEqual([[targetPostId], 200]);
+  // Often enough for the page to be cached.
+  for (let i = 0; i < 3; i++)
+    expect(await served()).toEqual([[targetPostId], 200]);
   expect(
     await server.publish(update("hide", 1), update("hide", 1)),
   ).toMatchObject([{ status: "accepted" }, { status: "known" }]);

@@ -1,6 +1,6 @@
 import type { Cancel, ClockPort } from "../ports";
 
-export interface BackoffRule {
+interface BackoffRule {
   firstMs: number;
   longestMs: number;
 }

@@ -20,7 +20,7 @@ const CODE_BY_STATUS: Record<number, SyncFailure> = {
   507: "server_full",
 };
 
-export interface Request {
+interface Request {
   method: "GET" | "POST" | "PUT" | "DELETE";
   path: string;
   query?: Record<string, string | null | undefined>;

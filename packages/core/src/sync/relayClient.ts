@@ -22,7 +22,7 @@ import type { Socket } from "socket.io-client";
 const RECONNECT = { firstMs: 1_000, longestMs: 300_000 };
 const ANSWER_WITHIN_MS = 30_000;
 
-export interface RelayTarget {
+interface RelayTarget {
   address: string;
   token: string;
 }

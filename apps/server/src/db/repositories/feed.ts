@@ -3,7 +3,7 @@ import { CompiledQuery, sql } from "kysely";
 import type { Db } from "../schema";
 
 /** Just after one post, wherever later arrivals fall. */
-export interface FeedPosition {
+interface FeedPosition {
   sortAt: number;
   seq: number;
 }
