@@ -108,7 +108,8 @@ async function play(seed, script) {
 
   for (let i = 1; i < PHONES; i++)
     meetings.push(crowd.link(members[i - 1], members[i]));
-  await crowd.settle(...meetings);
+  // A link that was cut may still be saving, with the rest waiting on it.
+  await crowd.runUntil(() => crowd.pendingTimers === 0);
   const ends = meetings.flatMap(({ sessions }) =>
     sessions.map((each) => each.end?.reason),
   );

@@ -1,19 +1,14 @@
 import { Fifo } from "../fifo";
 import { mayTravel } from "../travelRules";
 import { MAX_FRAME_MESSAGES } from "../wire/messages";
+import { fitWindow, SMALLEST_WINDOW } from "./photoWindow";
 import type { Item } from "../catalogue";
 import type { Link } from "../link";
 import type { Bulk } from "../outbox";
 import type { Message } from "../wire/messages";
 
 export const MAX_PHOTO_OFFERS = 20_000;
-// The window bounds how long new text can wait behind a photo, whatever the
-// link buffers. It grows only on a link that empties it quickly.
-const SMALLEST_WINDOW = 8_192;
-const LARGEST_WINDOW = 262_144;
 const LARGEST_CHUNK = 8_192;
-const QUICK_ACK_MS = 150;
-const SLOW_ACK_MS = 600;
 
 interface Upload {
   transfer: number;
@@ -87,7 +82,7 @@ export class PhotoSender {
     if (!this.maySend(upload.item))
       return { messages: [this.refuse(transfer)] };
     if (sent - upload.acknowledged >= this.window) return undefined;
-    const size = Math.min(LARGEST_CHUNK, this.window / 4);
+    const size = Math.min(LARGEST_CHUNK, this.window >> 2);
     upload.sent = Math.min(bytes.length, sent + size);
     upload.writtenAt.set(upload.sent, this.link.phone.ports.clock.uptime());
     const chunk = bytes.subarray(sent, upload.sent);
@@ -115,10 +110,7 @@ export class PhotoSender {
     if (upload?.transfer !== transfer || writtenAt === undefined) return;
     upload.acknowledged = offset;
     const tookMs = this.link.phone.ports.clock.uptime() - writtenAt;
-    if (tookMs < QUICK_ACK_MS)
-      this.window = Math.min(LARGEST_WINDOW, this.window * 2);
-    if (tookMs > SLOW_ACK_MS)
-      this.window = Math.max(SMALLEST_WINDOW, this.window / 2);
+    this.window = fitWindow(this.window, tookMs);
   }
 
   onEnd({ transfer, stored }: Message<"photoEnd">): void {

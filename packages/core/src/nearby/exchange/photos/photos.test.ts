@@ -45,6 +45,19 @@ describe("photos", () => {
     expect(fetched(b)).toBeLessThan(60_000);
   });
 
+  test("keep a link full when its round trip is long", async () => {
+    const meeting = crowd.link(a, b, {
+      bytesPerSecond: 40_000,
+      roundTripMs: 200,
+    });
+    await crowd.runUntil(() => fetched(b) > 50_000);
+    const before = meeting.pair.bytesCarried();
+    await crowd.run(3_000);
+    expect(meeting.pair.bytesCarried() - before).toBeGreaterThan(
+      0.9 * 3 * 40_000,
+    );
+  });
+
   test("opening a post moves its photo to the front", async () => {
     await crowd.run(5_000);
     const newer = await a.publishPhoto(SIZE);
