@@ -118,6 +118,9 @@ test("when 200 posts arrive while the feed is being read, it holds its place and
   await town.addPeer("Ben", (peer) => deliver(peer, numbered("Fresh", 200)));
   await expect(button(page, "200 new posts")).toBeVisible({ timeout: 60_000 });
   expect(await reading.boundingBox()).toEqual(place);
+  await reading.click();
+  await button(page, "Back").click();
+  await expect.poll(() => reading.boundingBox()).toEqual(place);
   await button(page, "200 new posts").click();
   await expect(postSaying(page, "Fresh 0.")).toBeInViewport();
   await expect(button(page, /new posts/)).toHaveCount(0);
@@ -140,6 +143,17 @@ test("a long feed draws few rows, scrolls to its oldest post, and jumps up to on
   expect(await page.getByRole("article").count()).toBeLessThan(40);
   await publish(page, "My own report.");
   await expect(postSaying(page, "My own report.")).toBeInViewport();
+});
+
+test("Today becomes Yesterday at midnight", async ({ town }) => {
+  const phone = await town.addPhone({ name: "Ana", open: false });
+  const { page } = phone;
+  await page.clock.install();
+  await phone.seed(numbered("News", 1));
+  await phone.open();
+  await expect(page.getByRole("heading", { level: 2 })).toHaveText("Today");
+  await page.clock.fastForward("24:00:00");
+  await expect(page.getByRole("heading", { level: 2 })).toHaveText("Yesterday");
 });
 
 test("with stored posts that cannot be rendered, the feed and the exchange carry on", async ({

@@ -98,4 +98,6 @@ test("deleting says that copies remain, and a neighbour does not bring the post 
   await turnOnNearby(page);
   await expect(postSaying(page, "Welcome")).toBeVisible({ timeout: 60_000 });
   expect(await phone.storedText()).not.toContain("Regretted");
+  await phone.open(`/post/${idOf(post)}`);
+  await expect(shown(page, "You deleted this post")).toBeVisible();
 });

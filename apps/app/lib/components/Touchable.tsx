@@ -26,7 +26,7 @@ export function Touchable({ style, wide, ...rest }: TouchableProps) {
       style={[
         style,
         {
-          opacity: rest.disabled ? 0.45 : towards(0.7),
+          opacity: rest.disabled ? 0.55 : towards(0.7),
           transform: [{ scale: towards(still ? 1 : wide ? 0.985 : 0.96) }],
         },
       ]}

@@ -5,7 +5,11 @@ const LETTER = /\p{L}/u;
 
 /** The first letter decides, as in Unicode's bidirectional algorithm. */
 export function isRightToLeft(words: string): boolean {
-  return RIGHT_TO_LEFT.test(LETTER.exec(words)?.[0] ?? "");
+  // Most text never needs the table of every letter, which is slow to compile.
+  return (
+    RIGHT_TO_LEFT.test(words) &&
+    RIGHT_TO_LEFT.test(LETTER.exec(words)?.[0] ?? "")
+  );
 }
 
 export function needsTallLines(words: string): boolean {

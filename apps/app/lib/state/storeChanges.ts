@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import type { Store, StoreEvents, Topic } from "@osf/core/store";
+import type { Store, Topic } from "@osf/core/store";
 
 // An exchange stores many batches a second; screens need not redraw for each.
 const REDRAW_EVERY_MS = 100;
@@ -33,16 +33,9 @@ export function watchStore({ events }: Store): () => void {
     pause ??= setTimeout(flush, 0);
   }
 
-  // A post takes its place in the feed's order only once its batch is stored.
-  function onStored({ items }: StoreEvents["stored"]) {
-    if (items.some(({ kind }) => kind === "post")) onChanged("posts");
-  }
-
   events.on("changed", onChanged);
-  events.on("stored", onStored);
   return () => {
     events.off("changed", onChanged);
-    events.off("stored", onStored);
     clearTimeout(pause);
   };
 }

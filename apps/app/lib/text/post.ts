@@ -81,6 +81,7 @@ export const post = {
       "This removes only your copy. Copies elsewhere remain, on other phones, relays and archives, and cannot be recalled.",
     confirm: "Delete",
     done: "Deleted from this phone",
+    gone: "You deleted this post from this phone",
   },
 
   failures: {

@@ -2,18 +2,14 @@ import { FlashList } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
 import { useCallback, useEffect, useMemo, useRef } from "react";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
-import {
-  Button,
-  COMPOSE_BUTTON_CLEARANCE,
-  Text,
-  useAction,
-} from "../../components";
+import { Button, COMPOSE_BUTTON_CLEARANCE, useAction } from "../../components";
 import { usePhone } from "../../state/phone";
 import { text } from "../../text";
 import { space, useColors } from "../../theme";
 import { DrawingGuard } from "../post/DrawingGuard";
 import { PostCard } from "../post/PostCard";
-import { dayTitle, groupByDay } from "./days";
+import { DayHeading } from "./DayHeading";
+import { groupByDay } from "./days";
 import { useReadingPlace } from "./useReadingPlace";
 import type { ListItem } from "./days";
 import type { ReadRows } from "./placeRows";
@@ -31,15 +27,6 @@ interface ListProps {
   /** Pull to refresh. The spinner shows until it settles. */
   onRefresh?(): unknown;
   onEndReached?(): void;
-}
-
-function DayHeading({ day }: { day: number }) {
-  const now = usePhone().ports.clock.now();
-  return (
-    <Text heading={2} variant="subheading" style={styles.day}>
-      {dayTitle(day, now)}
-    </Text>
-  );
 }
 
 function renderItem({ item }: { item: ListItem }) {
@@ -161,11 +148,6 @@ const styles = StyleSheet.create({
   content: { paddingBottom: COMPOSE_BUTTON_CLEARANCE },
   empty: { flexGrow: 1 },
   edge: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  day: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-  },
   post: { paddingHorizontal: space.lg, paddingVertical: 10 },
   offer: {
     position: "absolute",

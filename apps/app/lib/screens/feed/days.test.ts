@@ -27,3 +27,12 @@ test("posts are grouped by the phone's own midnight, under readable titles", () 
     "4",
   ]);
 });
+
+test("a post out of date order does not put later ones under its day", () => {
+  const rows = ["2027-01-06T09:00", "2027-01-02T09:00", "2027-01-06T08:00"].map(
+    (local) => ({ id: local, shownAt: at(local) }),
+  );
+  const items = groupByDay(rows);
+  expect(items.filter(({ kind }) => kind === "day")).toHaveLength(3);
+  expect(new Set(items.map(({ id }) => id)).size).toBe(6);
+});

@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { endOfDay } from "date-fns/endOfDay";
 import { isSameYear } from "date-fns/isSameYear";
 import { startOfDay } from "date-fns/startOfDay";
 import { text } from "../../text";
@@ -7,14 +8,16 @@ import type { FeedRow } from "@osf/core/feed";
 export type ListItem =
   { kind: "day"; id: string; day: number } | { kind: "post"; id: string };
 
-/** Puts a heading before each day's posts. Rows come newest first. */
+/** Puts a heading wherever the day changes. A server's order may repeat one. */
 export function groupByDay(rows: readonly FeedRow[]): ListItem[] {
   const items: ListItem[] = [];
   let day = Infinity;
+  let dayEnd = Infinity;
   for (const { id, shownAt } of rows) {
-    if (shownAt < day) {
+    if (shownAt < day || shownAt > dayEnd) {
       day = startOfDay(shownAt).getTime();
-      items.push({ kind: "day", id: `day-${day}`, day });
+      dayEnd = endOfDay(shownAt).getTime();
+      items.push({ kind: "day", id: `day-${id}`, day });
     }
     items.push({ kind: "post", id });
   }

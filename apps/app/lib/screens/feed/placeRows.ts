@@ -25,12 +25,11 @@ export function placeRows(
     const rows = read(reach);
     const shown: FeedRow[] = [];
     const waiting: FeedRow[] = [];
-    let pastEnd = false;
+    const endAt = rows.findIndex((row) => row.id === end.id);
     for (let i = 0; i < rows.length && shown.length < limit; i++) {
       const row = rows[i]!;
-      const fits = pastEnd || known.has(row.id) || row.shownAt < end.shownAt;
-      (fits ? shown : waiting).push(row);
-      pastEnd ||= row.id === end.id;
+      const pastEnd = endAt < 0 ? row.shownAt < end.shownAt : i > endAt;
+      (pastEnd || known.has(row.id) ? shown : waiting).push(row);
     }
     if (shown.length === limit || rows.length < reach)
       return shown.length > 0

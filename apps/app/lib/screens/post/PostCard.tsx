@@ -22,7 +22,12 @@ const Readable = memo(function Readable({ post }: { post: Post }) {
   if (useIsCovered(post)) return <SafetyCover id={post.id} />;
   return (
     <Card role="article" badge={ORIGIN_ICONS[post.origin]}>
-      <Touchable wide onPress={() => openPost(post.id)} style={BODY}>
+      <Touchable
+        wide
+        hitSlop={space.md}
+        onPress={() => openPost(post.id)}
+        style={BODY}
+      >
         <PostContent
           mode="card"
           post={post}

@@ -96,6 +96,8 @@ function Content({ id, onBack }: Props) {
   const words = text.post;
   if (!post && posts.held(id))
     return <Unreadable id={id} onBack={onBack} hint={words.damaged} />;
+  if (posts.entries().get(id)?.state === "deleted")
+    return <EmptyState icon="trash-outline" title={words.delete.gone} />;
   if (!post) return <MissingPost id={id} />;
   if (post.standing === "takenDown") {
     return (

@@ -1,6 +1,6 @@
 import { Stack } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Loading, ToastHost } from "../../components";
 import { PhoneContext, useBoot } from "../../state/phone";
 import { useColors, useIsWide } from "../../theme";
@@ -9,8 +9,12 @@ import { useReducedMotion } from "../../theme/motion";
 import { Onboarding } from "../onboarding/Onboarding";
 import { Appearance } from "./Appearance";
 import { BootFailure } from "./BootFailure";
+import { Scene } from "./Scene";
 import { Sidebar } from "./Sidebar";
 import type { Phone } from "@osf/core/phone";
+
+// In a browser a card takes the screen below out of layout, and its list's place with it.
+const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Routes() {
   const backgroundColor = useColors().page;
@@ -20,9 +24,11 @@ function Routes() {
       {useIsWide() && <Sidebar />}
       <View style={styles.fill}>
         <Stack
+          screenLayout={({ children }) => <Scene>{children}</Scene>}
           screenOptions={{
             headerShown: false,
             animation,
+            presentation: PRESENTATION,
             contentStyle: { backgroundColor },
           }}
         />
