@@ -1,6 +1,6 @@
 import { fitPhoto, preparePhoto } from "@osf/core/photos";
 import type { PhotoOrigin, PickPhoto } from "./types";
-import type { Picture } from "@osf/core/photos";
+import type { Picture, PixelSize } from "@osf/core/photos";
 
 export type { PhotoOrigin };
 
@@ -16,14 +16,28 @@ function chooseFile(origin: PhotoOrigin): Promise<File | undefined> {
   });
 }
 
+/** An image element knows the size after orientation, without decoding. */
+function uprightSize(file: File): Promise<PixelSize> {
+  const image = new Image();
+  image.src = URL.createObjectURL(file);
+  return new Promise<PixelSize>((resolve, reject) => {
+    image.onload = () => resolve(image);
+    image.onerror = reject;
+  }).finally(() => URL.revokeObjectURL(image.src));
+}
+
 async function decode(file: File): Promise<Picture> {
-  const bitmap = await createImageBitmap(file);
-  const { width, height } = fitPhoto(bitmap);
+  const { width, height } = fitPhoto(await uprightSize(file));
+  // Scaled here and not by the canvas, which would hold the page's thread.
+  const bitmap = await createImageBitmap(file, {
+    resizeWidth: width,
+    resizeHeight: height,
+    resizeQuality: "high",
+  });
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d", { alpha: false })!;
   context.fillStyle = "white";
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   return {

@@ -1,19 +1,13 @@
 import { Failure } from "@osf/core/failure";
 import { PhotoFailure } from "@osf/core/photos";
 import { StyleSheet, View } from "react-native";
-import {
-  Banner,
-  Card,
-  IconButton,
-  ProgressBar,
-  Row,
-  Text,
-} from "../../components";
+import { Banner, Card, ProgressBar, Row, Text } from "../../components";
 import { radios } from "../../platform/radios";
 import { useCompose } from "../../state/compose";
 import { failureText, text } from "../../text";
 import { space } from "../../theme";
 import { PostPhoto } from "../post";
+import { RemoveButton } from "./RemoveButton";
 import type { PhotoPicking } from "./usePhotoPicking";
 import type { Composer } from "@osf/core/compose";
 
@@ -69,10 +63,7 @@ export function PhotoAttachment({ composer }: { composer: Composer }) {
             {words.stripped}
           </Text>
         </View>
-        <IconButton
-          variant="plain"
-          color="muted"
-          icon="close-circle"
+        <RemoveButton
           label={words.remove}
           onPress={() => composer.edit({ photo: null })}
         />

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { IconButton, Input, Row } from "../../components";
+import { Input, Row } from "../../components";
 import { space, typography } from "../../theme";
+import { RemoveButton } from "./RemoveButton";
 import type { InputProps } from "../../components";
 import type { TextInput } from "react-native";
 
@@ -42,10 +43,7 @@ export function RemovableField({
           onBlur={() => setTyping(false)}
         />
       </View>
-      <IconButton
-        variant="plain"
-        color="muted"
-        icon="close-circle"
+      <RemoveButton
         label={removeLabel}
         onPress={onRemove}
         style={styles.remove}

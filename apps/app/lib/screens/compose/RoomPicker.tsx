@@ -7,7 +7,6 @@ import {
   Dialog,
   Fingerprint,
   Icon,
-  IconButton,
   Input,
   presentableName,
   Row,
@@ -19,6 +18,7 @@ import { useCompose } from "../../state/compose";
 import { usePhone } from "../../state/phone";
 import { text } from "../../text";
 import { space } from "../../theme";
+import { RemoveButton } from "./RemoveButton";
 import type { Composer } from "@osf/core/compose";
 
 const words = text.compose.room;
@@ -40,10 +40,7 @@ export function ChosenRoom({ composer }: { composer: Composer }) {
           </Text>
           <UserText variant="label">{name || text.post.unknownRoom}</UserText>
         </View>
-        <IconButton
-          variant="plain"
-          color="muted"
-          icon="close-circle"
+        <RemoveButton
           label={words.remove}
           onPress={() => composer.edit({ roomId: null })}
         />
