@@ -13,29 +13,31 @@ export function useStoreChanges(...topics: Topic[]): number {
   );
 }
 
-/** Passes a change on at the next turn, and those that follow it in batches. */
+/**
+ * Passes a topic's first change on at the next turn, and those that follow it
+ * in batches. Each topic has its own pause, so a photo never delays its post.
+ */
 export function watchStore({ events }: Store): () => void {
   const waiting = new Set<Topic>();
-  let pause: ReturnType<typeof setTimeout> | undefined;
+  const pauses = new Map<Topic, ReturnType<typeof setTimeout>>();
 
-  function flush() {
-    pause = undefined;
-    if (waiting.size === 0) return;
-    pause = setTimeout(flush, REDRAW_EVERY_MS);
-    const revisions = { ...useRevisions.getState() };
-    for (const topic of waiting) revisions[topic] = (revisions[topic] ?? 0) + 1;
-    waiting.clear();
-    useRevisions.setState(revisions);
+  function flush(topic: Topic) {
+    pauses.delete(topic);
+    if (!waiting.delete(topic)) return;
+    pauses.set(topic, setTimeout(flush, REDRAW_EVERY_MS, topic));
+    useRevisions.setState((revisions) => ({
+      [topic]: (revisions[topic] ?? 0) + 1,
+    }));
   }
 
   function onChanged(topic: Topic) {
     waiting.add(topic);
-    pause ??= setTimeout(flush, 0);
+    if (!pauses.has(topic)) pauses.set(topic, setTimeout(flush, 0, topic));
   }
 
   events.on("changed", onChanged);
   return () => {
     events.off("changed", onChanged);
-    clearTimeout(pause);
+    pauses.forEach((pause) => clearTimeout(pause));
   };
 }

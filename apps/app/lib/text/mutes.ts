@@ -5,12 +5,14 @@ export const mutes = {
   empty: "Nobody is muted",
   emptyHint: "To hide an author's posts, open one and choose Mute author.",
   since: (date: string) => `Muted ${date}`,
-  mute: "Mute author",
-  muteTitle: "Mute this author?",
-  muteMessage:
-    "Their current and future posts will be hidden on this phone. You can unmute them in Settings.",
-  muteConfirm: "Mute",
-  muted: "Author muted",
+  mute: {
+    action: "Mute author",
+    title: "Mute this author?",
+    message:
+      "Their current and future posts will be hidden on this phone. You can unmute them in Settings.",
+    confirm: "Mute",
+    done: "Author muted",
+  },
   unmute: "Unmute",
   unmuteAuthor: (author: string) => `Unmute ${author}`,
   unmuted: "Author unmuted",

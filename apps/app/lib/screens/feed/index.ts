@@ -1,1 +1,1 @@
-export { PostList, ScopedPostList } from "./PostList";
+export { ScopedPostList } from "./PostList";

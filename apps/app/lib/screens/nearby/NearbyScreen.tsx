@@ -42,7 +42,6 @@ export function NearbyScreen() {
       {backgroundFailed && <Banner {...words.backgroundFailed} />}
       {!warned && (
         <Banner
-          tone="accent"
           icon="eye"
           title={words.detectable.title}
           message={words.detectable.message}

@@ -1,5 +1,6 @@
 import { buildBundle } from "@osf/core/evidence";
 import { useState } from "react";
+import { View } from "react-native";
 import {
   AuthorName,
   Banner,
@@ -13,7 +14,9 @@ import {
 import { usePhone } from "../../state/phone";
 import { text } from "../../text";
 import { shareBundle } from "./shareBundle";
+import type { IconName } from "../../components";
 import type { Post } from "@osf/core/feed";
+import type { ReactNode } from "react";
 
 export function ExportButton({ id }: { id: string }) {
   const phone = usePhone();
@@ -34,65 +37,78 @@ export function ExportButton({ id }: { id: string }) {
   );
 }
 
-export function MuteRow({ post, onDone }: { post: Post; onDone(): void }) {
-  const { feed } = usePhone();
+/** An action that asks first, and then leaves the post behind. */
+function LeavingRow({
+  icon,
+  words,
+  danger,
+  run,
+  onDone,
+  children,
+}: {
+  icon: IconName;
+  words: Record<"action" | "title" | "message" | "confirm" | "done", string>;
+  danger?: boolean;
+  run(): Promise<unknown>;
+  onDone(): void;
+  children?: ReactNode;
+}) {
   const [asking, setAsking] = useState(false);
-  const words = text.mutes;
-  async function mute() {
-    await feed.mute(post.authorKey);
-    onDone();
-    showToast(words.muted);
-  }
-  return (
-    <>
-      <SettingsRow
-        icon="volume-mute-outline"
-        title={words.mute}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ConfirmDialog
-          title={words.muteTitle}
-          message={words.muteMessage}
-          confirmLabel={words.muteConfirm}
-          onConfirm={mute}
-          onClose={() => setAsking(false)}
-        >
-          <AuthorName name={post.displayName} />
-          <Fingerprint value={post.fingerprint} />
-        </ConfirmDialog>
-      )}
-    </>
-  );
-}
-
-export function DeleteRow({ id, onDone }: { id: string; onDone(): void }) {
-  const { store } = usePhone();
-  const [asking, setAsking] = useState(false);
-  const words = text.post.delete;
-  async function remove() {
-    await store.posts.delete(id);
+  async function confirm() {
+    await run();
     onDone();
     showToast(words.done);
   }
   return (
     <>
       <SettingsRow
-        danger
-        icon="trash-outline"
+        danger={danger}
+        icon={icon}
         title={words.action}
         onPress={() => setAsking(true)}
       />
       {asking && (
         <ConfirmDialog
-          danger
+          danger={danger}
           title={words.title}
           message={words.message}
           confirmLabel={words.confirm}
-          onConfirm={remove}
+          onConfirm={confirm}
           onClose={() => setAsking(false)}
-        />
+        >
+          {children}
+        </ConfirmDialog>
       )}
     </>
+  );
+}
+
+export function MuteRow({ post, onDone }: { post: Post; onDone(): void }) {
+  const { feed } = usePhone();
+  return (
+    <LeavingRow
+      icon="volume-mute-outline"
+      words={text.mutes.mute}
+      run={() => feed.mute(post.authorKey)}
+      onDone={onDone}
+    >
+      <View>
+        <AuthorName name={post.displayName} />
+        <Fingerprint value={post.fingerprint} />
+      </View>
+    </LeavingRow>
+  );
+}
+
+export function DeleteRow({ id, onDone }: { id: string; onDone(): void }) {
+  const { posts } = usePhone().store;
+  return (
+    <LeavingRow
+      danger
+      icon="trash-outline"
+      words={text.post.delete}
+      run={() => posts.delete(id)}
+      onDone={onDone}
+    />
   );
 }

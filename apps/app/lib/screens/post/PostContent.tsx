@@ -19,7 +19,7 @@ import { PostLink } from "./PostLink";
 import type { Post } from "@osf/core/feed";
 import type { ReactNode } from "react";
 
-export type PostFields = Pick<
+type PostFields = Pick<
   Post,
   | "displayName"
   | "fingerprint"

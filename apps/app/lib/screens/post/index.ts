@@ -1,4 +1,3 @@
 export { PostContent } from "./PostContent";
-export type { PostFields } from "./PostContent";
-export { HeldPhoto, PostPhoto } from "./PostPhoto";
+export { PostPhoto } from "./PostPhoto";
 export { shareBundle } from "./shareBundle";
