@@ -10,10 +10,12 @@ function chooseFile(origin: PhotoOrigin): Promise<File | undefined> {
   input.type = "file";
   input.accept = "image/*";
   if (origin === "camera") input.setAttribute("capture", "environment");
-  return new Promise((resolve) => {
+  input.hidden = true;
+  document.body.append(input);
+  return new Promise<File | undefined>((resolve) => {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
-  });
+  }).finally(() => input.remove());
 }
 
 /** An image element knows the size after orientation, without decoding. */
