@@ -7,6 +7,10 @@ export interface Placed {
   shownAt: number;
 }
 
+// The date and the uptime are read apart and tick in different steps, so an age
+// is never exact. Within this, the signed date stands and every run agrees.
+const AGE_ERROR_MS = 1_000;
+
 /**
  * The earlier of the author's claim and the date that the age implies, so that
  * a fast clock cannot pin a post on top, nor an unset one bury it.
@@ -16,7 +20,8 @@ export function shownAtOf(
   dateOffset: number,
 ): number {
   const implied = entry.bornAt + dateOffset;
-  return entry.createdAt < EARLIEST_REAL_TIME || implied < entry.createdAt
+  return entry.createdAt < EARLIEST_REAL_TIME ||
+    implied < entry.createdAt - AGE_ERROR_MS
     ? implied
     : entry.createdAt;
 }

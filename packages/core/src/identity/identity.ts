@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { fromBase64, toBase64 } from "../bytes";
 import { Failure } from "../failure";
 import { KEY_BYTES } from "../ports";
@@ -32,6 +33,8 @@ export interface Profile extends StoredIdentity {
 /** This phone's signing key. The seed stays in the keystore between uses. */
 export class Identity {
   private stored?: StoredIdentity;
+  // Two at once could leave one's seed beside the other's public key.
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly ports: {
@@ -62,9 +65,16 @@ export class Identity {
   }
 
   /** Makes a new key, or takes the seed of one from a backup. */
-  async create(
+  create(
     typedName: string,
     seed = this.ports.crypto.randomBytes(KEY_BYTES),
+  ): Promise<Profile> {
+    return this.inTurn(() => this.createFrom(typedName, seed));
+  }
+
+  private async createFrom(
+    typedName: string,
+    seed: Uint8Array,
   ): Promise<Profile> {
     const { clock, crypto, secrets } = this.ports;
     const displayName = cleanDisplayName(typedName);

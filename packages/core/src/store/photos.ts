@@ -85,8 +85,8 @@ export class Photos {
     const photo = this.held(hash);
     if (!photo) return undefined;
     const bytes = await this.vault.readFile(photo.file!);
-    if (!bytes && this.held(hash)?.file === photo.file)
-      await this.remove([hash]);
+    if (!bytes)
+      await this.forgetIf([hash], () => this.held(hash)?.file === photo.file);
     return bytes;
   }
 
@@ -141,13 +141,13 @@ export class Photos {
     const hash = toHex(await this.crypto.contentHash(bytes));
     this.attaching.add(hash);
     try {
-      const outcome = this.held(hash)
-        ? "stored"
-        : await this.inTurn(() => this.store(hash, bytes, 0));
+      const outcome = await this.inTurn(() =>
+        this.held(hash) ? "stored" : this.store(hash, bytes, 0),
+      );
       return outcome === "stored" ? await publish(hash) : undefined;
     } finally {
       this.attaching.delete(hash);
-      if (!this.isNamed(hash)) await this.remove([hash]);
+      await this.removeUnnamed([hash]);
     }
   }
 
@@ -171,9 +171,17 @@ export class Photos {
     );
   }
 
+  /** Spares a photo that a new post has named by the time its turn comes. */
+  removeUnnamed(hashes: readonly string[]): Promise<void> {
+    return this.forgetIf(hashes, (hash) => !this.isNamed(hash));
+  }
+
   /** Never rejects: what a failure leaves behind is swept up on a later run. */
-  async remove(hashes: readonly string[]): Promise<void> {
-    await this.inTurn(() => this.forget(hashes)).catch(() => {});
+  private async forgetIf(
+    hashes: readonly string[],
+    isDue: (hash: string) => boolean,
+  ): Promise<void> {
+    await this.inTurn(() => this.forget(hashes.filter(isDue))).catch(() => {});
   }
 
   private isNamed(hash: string): boolean {
@@ -198,7 +206,7 @@ export class Photos {
     if (!size || toHex(await this.crypto.contentHash(bytes)) !== hash)
       return "corrupt";
     await this.sweepOnce();
-    await this.makeRoom(bytes.length);
+    if (this.countsAgainstCap(hash)) await this.makeRoom(bytes.length);
     const file = newPhotoFileName(this.crypto);
     await this.vault.writeFile(file, bytes);
     const storedAt = this.timeline.now();
@@ -234,17 +242,22 @@ export class Photos {
     }
   }
 
+  private countsAgainstCap(hash: string): boolean {
+    const { posts } = this;
+    return (
+      !this.attaching.has(hash) &&
+      !posts
+        .namingPhoto(hash)
+        .some((post) => post.archived || posts.isOwn(post))
+    );
+  }
+
   private async makeRoom(incomingBytes: number): Promise<void> {
     const { posts } = this;
     const postsOf = (photo: Photo) => posts.namingPhoto(photo.hash);
     const others = this.table
       .values()
-      .filter(
-        (photo) =>
-          photo.file &&
-          !this.attaching.has(photo.hash) &&
-          !postsOf(photo).some((post) => post.archived || posts.isOwn(post)),
-      );
+      .filter((photo) => photo.file && this.countsAgainstCap(photo.hash));
     let excess = others.reduce(
       (sum, photo) => sum + photo.bytes,
       incomingBytes - this.options.capBytes,

@@ -1,16 +1,19 @@
 import { evictionOrder } from "./eviction";
 import { tombstoneOf } from "./postEntry";
-import { WINDOW_MS } from "./timeline";
+import { HOUR_MS, WINDOW_MS } from "./timeline";
 import type { PostEntry } from "./postEntry";
 import type { SlotChanges } from "./postIndex";
 import type { Timeline } from "./timeline";
 
 // Victims are chosen this share of the cap ahead, so that few stores need a scan.
 const PLAN_AHEAD = 0.02;
+// Posts expire while a plan waits, and those must go first.
+const PLAN_LIFE_MS = HOUR_MS;
 
 /** Keeps other people's posts within their cap. */
 export class PostCap {
   private nextVictims: PostEntry[] = [];
+  private plannedAt = 0;
   /** Counted when first needed, and then kept in step. */
   private counted?: number;
 
@@ -31,9 +34,14 @@ export class PostCap {
     if (this.counted !== undefined) this.counted += weight;
   }
 
+  /** For when posts have been stored that should go before those chosen. */
+  dropPlan(): void {
+    this.nextVictims = [];
+  }
+
   /** Adds to `changes` the tombstones that make room, and returns the victims. */
   makeRoom(weight: number, changes: SlotChanges): PostEntry[] {
-    if (weight === 0 || this.entries.size + weight <= this.cap) return [];
+    if (this.entries.size + weight <= this.cap) return [];
     this.counted ??= [...this.entries.values()].reduce(
       (sum, entry) => sum + this.weightOf(entry),
       0,
@@ -44,6 +52,7 @@ export class PostCap {
     // The user may have opened, archived or deleted one since it was chosen.
     if (
       victims.length < excess ||
+      this.timeline.now() - this.plannedAt > PLAN_LIFE_MS ||
       victims.some((entry) => entry.opened || !this.weightOf(entry))
     ) {
       this.plan(excess + Math.ceil(this.cap * PLAN_AHEAD), changes);
@@ -56,7 +65,8 @@ export class PostCap {
 
   /** Also forgets the tombstones of evicted posts that no longer need one. */
   private plan(count: number, changes: SlotChanges): void {
-    const windowStart = this.timeline.now() - WINDOW_MS;
+    this.plannedAt = this.timeline.now();
+    const windowStart = this.plannedAt - WINDOW_MS;
     const isExpired = (entry: PostEntry) => entry.bornAt < windowStart;
     const candidates: PostEntry[] = [];
     const tombstones: PostEntry[] = [];

@@ -18,6 +18,8 @@ export class PostIndex {
   readonly lostSlots: number[] = [];
   private readonly slots: (PostEntry | undefined)[] = [];
   private readonly freeSlots: number[] = [];
+  /** A failed write may have left these naming posts in slots that are free. */
+  private readonly doubtfulPages = new Set<number>();
 
   constructor(private readonly vault: Vault) {
     const pages = vault
@@ -51,7 +53,12 @@ export class PostIndex {
       [...changes.keys()].map((slot) => Math.floor(slot / PAGE_SLOTS)),
     );
     const pageWrites = [...pages].map((page) => this.pageWrite(page, changes));
-    await this.vault.write([...before, ...pageWrites, ...after]);
+    const repairs = [...this.doubtfulPages].map((page) =>
+      this.pageWrite(page, new Map()),
+    );
+    for (const page of pages) this.doubtfulPages.add(page);
+    await this.vault.write([...repairs, ...before, ...pageWrites, ...after]);
+    this.doubtfulPages.clear();
 
     const freed: number[] = [];
     for (const [slot, next] of changes) {

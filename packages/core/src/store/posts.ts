@@ -3,6 +3,7 @@ import { packRecord, unpackRecord } from "../records";
 import { PostCap } from "./postCap";
 import { tombstoneOf } from "./postEntry";
 import { PostIndex } from "./postIndex";
+import { WINDOW_MS } from "./timeline";
 import type { Write } from "../ports";
 import type { SignedRecord, Verified } from "../records";
 import type { Origin, PostEntry, PostMarks } from "./postEntry";
@@ -98,7 +99,11 @@ export class Posts {
       if (fresh.length === 0) return [];
       const changes: SlotChanges = new Map();
       const others = fresh.filter(({ post }) => !this.isOwn(post.body));
-      const victims = this.cap.makeRoom(others.length, changes);
+      const bringsExpired = others.some(isExpiredOnArrival);
+      const victims =
+        bringsExpired || others.length === 0
+          ? []
+          : this.cap.makeRoom(others.length, changes);
       const slots = this.index.nextSlots(fresh.length).values();
       const now = this.timeline.now();
       const bodies = [this.timeline.checkpoint()];
@@ -109,6 +114,7 @@ export class Posts {
         bodies.push([bodyKey(slot), packRecord(arrival.post.record)]);
       }
       await this.commit(changes, bodies, victims);
+      if (bringsExpired) await this.evictExcess();
       return fresh.map(({ post }) => this.index.byId.get(post.id)!);
     });
   }
@@ -142,6 +148,14 @@ export class Posts {
       await this.commit(changes, [], [entry]);
       return true;
     });
+  }
+
+  /** Run after storing, so that what has just come can itself be evicted. */
+  private async evictExcess(): Promise<void> {
+    const changes: SlotChanges = new Map();
+    this.cap.dropPlan();
+    const victims = this.cap.makeRoom(0, changes);
+    if (changes.size > 0) await this.commit(changes, [], victims);
   }
 
   private recordIn(slot: number): SignedRecord | undefined {
@@ -199,6 +213,11 @@ export class Posts {
     this.options.onChange(addedIds.map((id) => byId.get(id)!));
     if (unnamed.length > 0) await this.options.onPhotosUnnamed(unnamed);
   }
+}
+
+/** Someone paging back through Global has asked for the old posts it brings. */
+function isExpiredOnArrival({ ageMs, origin }: IncomingPost): boolean {
+  return ageMs > WINDOW_MS && origin !== "global";
 }
 
 function entryFor(

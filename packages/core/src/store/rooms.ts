@@ -93,6 +93,8 @@ export class Rooms {
       wasOpened: (room) => inUse.has(room.id),
       weightOf: () => 1,
     });
-    return [...order].slice(0, count);
+    const victims: Room[] = [];
+    for (const room of order) if (victims.push(room) === count) break;
+    return victims;
   }
 }

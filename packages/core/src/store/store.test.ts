@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { toUtf8 } from "../bytes";
+import { publishPost } from "../compose";
 import { openPhone } from "../phone";
 import { roomIdOf } from "../records";
 import {
@@ -9,6 +10,7 @@ import {
   idOf,
   testJpeg,
   testPhone,
+  testPorts,
 } from "../testing";
 import { HOUR_MS, WINDOW_MS } from ".";
 
@@ -75,6 +77,16 @@ describe("taking records in", () => {
     clock.setDate(0);
     await phone.identity.rename("  Second ");
     expect(phone.identity.profile().displayName).toBe("Second");
+  });
+
+  test("onboarding twice at once makes one identity, whose key signs", async () => {
+    const phone = await openPhone(testPorts());
+    const outcomes = await Promise.allSettled(
+      ["One", "Two"].map((name) => phone.identity.create(name)),
+    );
+    expect(outcomes[1].reason).toMatchObject({ code: "identity_exists" });
+    await phone.identity.rename("Three");
+    expect(phone.identity.profile().displayName).toBe("Three");
   });
 
   test("unmuting cannot undo a takedown, which can be eased but not a revocation", async () => {
@@ -208,6 +220,23 @@ describe("on disk", () => {
       { seed: 3, numRuns: 25 },
     );
   });
+
+  test("a second failed write leaves no post with another's bytes", async () => {
+    const phone = await testPhone();
+    const store = await phone.ports.stores.open("main");
+    const write = store.write;
+    store.write = async (writes) => {
+      const cut = writes.findLastIndex(([key]) => key.startsWith("index/"));
+      await write(writes.slice(0, cut));
+      throw new Error("disk full");
+    };
+    for (const batch of [posts(70), posts(5)])
+      await expect(deliver(phone, batch)).rejects.toThrow("disk full");
+    store.write = write;
+    const restarted = await openPhone(phone.ports);
+    const ids = visible(restarted);
+    expect(ids.map((id) => idOf(restarted.feed.post(id).record))).toEqual(ids);
+  });
 });
 
 describe("clocks", () => {
@@ -233,6 +262,29 @@ describe("clocks", () => {
       expect(store.isForwardable(entry)).toBe(false);
     },
   );
+
+  test("a date corrected while the app was closed is not time passed at the next reboot", async () => {
+    const clock = handClock(Date.now() - 8 * 24 * HOUR_MS);
+    const phone = await testPhone("Carrier", { ports: { clock } });
+    const [post] = posts(1);
+    await deliver(phone, [post], { ageMs: HOUR_MS });
+    clock.setDate(Date.now());
+    await (await openPhone(phone.ports)).close();
+    clock.reboot();
+    const { posts: held } = (await openPhone(phone.ports)).store;
+    expect(held.ageOf(held.held(idOf(post)))).toBe(HOUR_MS);
+  });
+
+  test("posts signed moments apart keep their order when ages are a little off", async () => {
+    const clock = handClock();
+    const phone = await testPhone("Reader", { ports: { clock } });
+    const [newer, older] = [0, 3].map((ms) =>
+      author.post({ createdAt: iso(clock.now() - ms) }),
+    );
+    await deliver(phone, [newer], { ageMs: 10 });
+    await deliver(phone, [older], { ageMs: 0 });
+    expect(visible(phone)).toEqual([newer, older].map(idOf));
+  });
 
   test("time spent switched off counts", async () => {
     const clock = handClock();
@@ -301,6 +353,32 @@ describe("caps", () => {
     ).toEqual(new Set(["known"]));
   });
 
+  test("a file of expired posts pushes no current post out of a full store", async () => {
+    const phone = await testPhone("Reader", { caps: { posts: 200 } });
+    await deliver(phone, posts(200));
+    await deliver(phone, posts(1));
+    const current = visible(phone);
+    await deliver(phone, posts(30), { ageMs: WINDOW_MS + 1 });
+    expect(visible(phone)).toEqual(current);
+    expect(visible(await openPhone(phone.ports))).toHaveLength(200);
+  });
+
+  test("a post that has expired since the last eviction goes first", async () => {
+    const clock = handClock();
+    const phone = await testPhone("Reader", {
+      caps: { posts: 200 },
+      ports: { clock },
+    });
+    const [ageing] = posts(1);
+    await deliver(phone, [ageing], { ageMs: WINDOW_MS - HOUR_MS });
+    await deliver(phone, posts(199));
+    await deliver(phone, posts(1));
+    expect(visible(phone)).toContain(idOf(ageing));
+    clock.pass(2 * HOUR_MS);
+    await deliver(phone, posts(1));
+    expect(visible(phone)).not.toContain(idOf(ageing));
+  });
+
   test("the cap holds exactly, and the index stays bounded under an endless flood", async () => {
     const phone = await testPhone("Reader", { caps: { posts: 20 } });
     for (const size of [7, 20, 1, 1, 15, 19, 3, 20, 20, 20, 20]) {
@@ -364,6 +442,23 @@ describe("photos", () => {
     expect(await photos.receiveChunk(chunk(1_500), 3)).toBe("stored");
     expect(await photos.read(hash)).toEqual(bytes);
     expect(await phone.ports.files.list()).toHaveLength(1);
+  });
+
+  test("an own photo evicts nobody's, and outlives the deletion of a post that shares it", async () => {
+    const phone = await testPhone("Writer", { caps: { photoBytes: 1_500 } });
+    const { photos } = phone.store;
+    const [theirs, own] = [testJpeg(), testJpeg()];
+    await deliver(phone, [author.post({ photoHash: theirs.hash })]);
+    await photos.receive(theirs.hash, theirs.bytes, 1);
+    const publish = (text) => publishPost(phone, { text, photo: own.bytes });
+    const first = await publish("With a typo");
+    expect(photos.held(theirs.hash)).toBeDefined();
+
+    const [second] = await Promise.all([
+      publish("Corrected"),
+      phone.store.posts.delete(first),
+    ]);
+    expect(phone.feed.post(second).photo).toBe("held");
   });
 
   test("a failed publish leaves no photo behind", async () => {

@@ -71,7 +71,7 @@ export class Store {
         this.events.emit("postsIndexed", added);
         this.events.emit("changed", "posts");
       },
-      onPhotosUnnamed: (hashes) => this.photos.remove(hashes),
+      onPhotosUnnamed: (hashes) => this.photos.removeUnnamed(hashes),
     });
     this.names = new Names(vault, {
       // Room to spare, so that a sweep frees many at once.

@@ -6,7 +6,7 @@ import type { Vault } from "./vault";
  * only after the disk has, so nothing shown as stored can be lost.
  */
 export class Table<Value> {
-  private readonly cache = new Map<string, Value | undefined>();
+  private readonly cache = new Map<string, Value>();
   private listed?: Set<string>;
   private readonly prefix: string;
 
@@ -20,9 +20,11 @@ export class Table<Value> {
 
   get(key: string): Value | undefined {
     if (this.listed && !this.listed.has(key)) return undefined;
-    if (!this.cache.has(key))
-      this.cache.set(key, this.vault.getJson(this.prefix + key));
-    return this.cache.get(key);
+    if (this.cache.has(key)) return this.cache.get(key);
+    const value = this.vault.getJson<Value>(this.prefix + key);
+    // Misses are not kept: strangers' posts name keys without end.
+    if (value !== undefined) this.cache.set(key, value);
+    return value;
   }
 
   keys(): ReadonlySet<string> {

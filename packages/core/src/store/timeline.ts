@@ -47,6 +47,9 @@ export class Timeline {
     this.anchor = this.anchorAt(
       saved ? saved.steady + elapsedSince(saved, clock) : 0,
     );
+    // Unsaved, a correction would count as time passed after the next reboot.
+    if (saved?.uptimeOrigin === clock.uptimeOrigin && this.jumpedSince(saved))
+      this.anchorAgain();
   }
 
   now(): number {
@@ -57,20 +60,23 @@ export class Timeline {
 
   /** Add to a steady time to get the date. Changes only when the date jumps. */
   dateOffset(): number {
-    const steady = this.now();
-    const drift =
-      this.clock.now() - steady - (this.anchor.date - this.anchor.steady);
-    if (Math.abs(drift) > JUMP_MS) {
-      this.anchor = this.anchorAt(steady);
-      // The next post that is stored saves it again.
-      this.vault.write([this.checkpoint()]).catch(() => {});
-    }
+    if (this.jumpedSince(this.anchor)) this.anchorAgain();
     return this.anchor.date - this.anchor.steady;
   }
 
   /** Saved with each batch of posts, so that none is born after "now". */
   checkpoint() {
     return jsonWrite(KEY, this.anchorAt(this.now()));
+  }
+
+  private jumpedSince({ date, steady }: Anchor): boolean {
+    return Math.abs(this.clock.now() - date - (this.now() - steady)) > JUMP_MS;
+  }
+
+  private anchorAgain(): void {
+    this.anchor = this.anchorAt(this.now());
+    // The next post that is stored saves it again.
+    this.vault.write([this.checkpoint()]).catch(() => {});
   }
 
   private anchorAt(steady: number): Anchor {
