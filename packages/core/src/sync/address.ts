@@ -3,9 +3,13 @@ import { syncFailure } from "./failures";
 // Browsers escape a space in a host where other platforms throw.
 const HOST = /^([\w.-]+|\[[\da-f:]+\])$/;
 
-function parse(text: string): URL | undefined {
+// `osf server start` speaks plain http, and is reached so on its own machine.
+const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\]):\d/i;
+
+function parse(text: string, httpsOnly: boolean): URL | undefined {
+  const scheme = !httpsOnly && LOOPBACK.test(text) ? "http" : "https";
   try {
-    return new URL(text.includes("://") ? text : `https://${text}`);
+    return new URL(text.includes("://") ? text : `${scheme}://${text}`);
   } catch {
     return undefined;
   }
@@ -13,7 +17,7 @@ function parse(text: string): URL | undefined {
 
 /** One spelling for each server: `https://host[:port][/folder]`. */
 export function cleanAddress(typed: string, httpsOnly: boolean): string {
-  const url = parse(typed.trim());
+  const url = parse(typed.trim(), httpsOnly);
   if (
     !url ||
     !/^https?:$/.test(url.protocol) ||

@@ -13,6 +13,12 @@ test.each([
   expect(cleanAddress(typed, true)).toBe(address);
 });
 
+test("a port on this machine means http, where http is allowed", () => {
+  expect(cleanAddress("127.0.0.1:7300", false)).toBe("http://127.0.0.1:7300");
+  expect(cleanAddress("localhost:7300", true)).toBe("https://localhost:7300");
+  expect(cleanAddress("example.org:7300", false)).toMatch(/^https:/);
+});
+
 test.each([
   ["http://feed.example.org", "address_not_https"],
   ["ftp://feed.example.org", "address_invalid"],
