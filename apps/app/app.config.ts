@@ -106,6 +106,7 @@ const config: ExpoConfig = {
     "react-native-quick-crypto",
     "./plugins/withPermissions",
     "./plugins/withoutBackups",
+    "./plugins/withoutScannerMetrics",
     ["./plugins/withHttpsOnly", { allowLocalNetwork: isDevelopment }],
   ],
   extra: { serverUrl, safetyKeys, buildDate: new Date().toISOString() },

@@ -91,6 +91,14 @@ describe("the Android project", () => {
       .map(([, name]) => shortName(name));
   }
 
+  test("takes the QR scanner's metrics uploader out of the build", () => {
+    expect(application.service.map(({ $ }) => $)).toContainEqual({
+      "android:name":
+        "com.google.android.datatransport.runtime.backends.TransportBackendDiscovery",
+      "tools:node": "remove",
+    });
+  });
+
   test("asks for exactly the permissions needed, its libraries' included", () => {
     const own = permissions();
     const merged = [...new Set([...Object.keys(own), ...libraryPermissions()])];
@@ -139,14 +147,24 @@ describe("the Android project", () => {
     expect(own.ACCESS_FINE_LOCATION["android:maxSdkVersion"]).toBeUndefined();
   });
 
-  test("runs its foreground service as a connected device", () => {
-    expect(application.service.map(({ $ }) => $)).toEqual([
-      {
-        "android:name": "com.asterinet.react.bgactions.RNBackgroundActionsTask",
-        "android:exported": "false",
-        "android:foregroundServiceType": "connectedDevice",
-      },
+  test("declares each location permission once", () => {
+    expect(
+      manifest["uses-permission-sdk-23"].map(({ $ }) => [
+        shortName($["android:name"]),
+        $["tools:node"],
+      ]),
+    ).toEqual([
+      ["ACCESS_COARSE_LOCATION", "remove"],
+      ["ACCESS_FINE_LOCATION", "remove"],
     ]);
+  });
+
+  test("declares every type that its foreground service starts with", () => {
+    expect(application.service.map(({ $ }) => $)).toContainEqual({
+      "android:name": "com.asterinet.react.bgactions.RNBackgroundActionsTask",
+      "android:exported": "false",
+      "android:foregroundServiceType": "connectedDevice|location",
+    });
   });
 
   test("allows no backup, no copy to a new phone and no plain HTTP", async () => {

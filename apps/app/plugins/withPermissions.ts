@@ -72,6 +72,13 @@ const withAndroidPermissions: ConfigPlugin = (config) =>
         $: { "android:name": `android.permission.${name}`, ...attributes },
       })),
     );
+    // RxAndroidBle declares these again, which Google Play refuses as duplicates.
+    manifest["uses-permission-sdk-23"] = ["COARSE", "FINE"].map((accuracy) => ({
+      $: {
+        "android:name": `android.permission.ACCESS_${accuracy}_LOCATION`,
+        "tools:node": "remove",
+      },
+    }));
     manifest["uses-feature"] = merged(
       manifest["uses-feature"],
       OPTIONAL_HARDWARE.map((name) => ({
@@ -89,7 +96,8 @@ const withAndroidPermissions: ConfigPlugin = (config) =>
         $: {
           "android:name": SERVICE,
           "android:exported": "false",
-          "android:foregroundServiceType": "connectedDevice",
+          // It starts with the second type only on Android 10 to 12.
+          "android:foregroundServiceType": "connectedDevice|location",
         },
       },
     ]);

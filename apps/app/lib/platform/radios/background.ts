@@ -7,6 +7,20 @@ import type { BackgroundNotice, BackgroundWork } from "./types";
 // The library reports success even when Android then refuses the service.
 const START_TIMEOUT_MS = 10_000;
 
+const ANDROID_10 = 29;
+const ANDROID_13 = 33;
+
+/**
+ * From Android 10 to 12 a radio depends on the location permission, which an
+ * app keeps off screen only through a service of that type. From Android 14
+ * the type would need a permission of its own.
+ */
+function serviceTypes(apiLevel: number): ("connectedDevice" | "location")[] {
+  return apiLevel >= ANDROID_10 && apiLevel < ANDROID_13
+    ? ["connectedDevice", "location"]
+    : ["connectedDevice"];
+}
+
 /**
  * A foreground service whose task does nothing but last: React Native keeps
  * timers going for as long as a task runs. iOS needs only its background modes.
@@ -39,7 +53,7 @@ export function createBackgroundWork(): BackgroundWork {
         taskTitle: title,
         taskDesc: body,
         taskIcon: { name: "nearby_radio_status", type: "drawable" },
-        foregroundServiceType: ["connectedDevice"],
+        foregroundServiceType: serviceTypes(Number(Platform.Version)),
       }).catch(reject);
     }).finally(() => clearTimeout(timeout));
   }

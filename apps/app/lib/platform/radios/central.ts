@@ -37,15 +37,18 @@ export function createCentral(): CentralPort {
     });
   }
 
+  /** The library rejects when the connection has already ended. */
+  const hangUp = (address: string) =>
+    bleManager()
+      .cancelDeviceConnection(address)
+      .catch(() => {});
+
   async function disconnect(address: string) {
     const listening = connections.get(address);
     if (!listening) return;
     connections.delete(address);
     listening.forEach((subscription) => subscription.remove());
-    // Rejects when the connection has already ended.
-    await bleManager()
-      .cancelDeviceConnection(address)
-      .catch(() => {});
+    await hangUp(address);
   }
 
   async function open(address: string, listening: Subscription[]) {
@@ -122,6 +125,8 @@ export function createCentral(): CentralPort {
         return await open(address, listening);
       } catch (error) {
         if (connections.get(address) === listening) await disconnect(address);
+        // On Android the library dials a moment late, and misses an early cancel.
+        else if (!connections.has(address)) await hangUp(address);
         throw error;
       }
     },

@@ -141,6 +141,23 @@ describe("the foreground service", () => {
     expect(device.radio.peripheral.isHosting).toBe(false);
   });
 
+  test.each([
+    [28, ["connectedDevice"]],
+    [29, ["connectedDevice", "location"]],
+    [32, ["connectedDevice", "location"]],
+    [33, ["connectedDevice"]],
+    [34, ["connectedDevice"]],
+  ])(
+    "keeps the radios' permission off screen at API level %i, as %j",
+    async (apiLevel, types) => {
+      const device = await serviceOn({ apiLevel });
+      await street.discover(device);
+
+      expect(await device.isRunning()).toBe(true);
+      expect(device.os.backgroundActions.serviceTypes).toEqual(types);
+    },
+  );
+
   test("outlasts Bluetooth going off with the phone in a pocket", async () => {
     const device = await serviceOn({ conditions: { wifi: "off" } });
     await street.discover(device);

@@ -16,6 +16,7 @@ export function createConditions(): ConditionsPort {
   const apiLevel = Platform.OS === "android" ? Platform.Version : 0;
   const permissions = apiLevel ? androidPermissions(apiLevel) : iosPermissions;
   let refreshes = 0;
+  let latest: RadioConditions | undefined;
 
   async function read(): Promise<RadioConditions> {
     const [radio, { batteryLevel, batteryState }] = await Promise.all([
@@ -23,7 +24,7 @@ export function createConditions(): ConditionsPort {
       getPowerStateAsync(),
     ]);
     const { bluetooth } = radio;
-    return {
+    latest = {
       ...radio,
       platform: apiLevel ? "android" : "ios",
       apiLevel,
@@ -36,6 +37,17 @@ export function createConditions(): ConditionsPort {
         batteryState,
       ),
     };
+    return latest;
+  }
+
+  /**
+   * An app that slept while Bluetooth went off and on would only ever read "on",
+   * and never restart its advert and its scan.
+   */
+  function tellBluetoothOff() {
+    if (latest?.bluetooth !== "on") return;
+    latest = { ...latest, bluetooth: "off" };
+    emit(latest);
   }
 
   /** Readings can finish out of order, so only the latest is told. */
@@ -50,6 +62,7 @@ export function createConditions(): ConditionsPort {
     const onChange = () => void refresh().catch(() => {});
     const batteryCheck = setInterval(onChange, BATTERY_CHECK_MS);
     return [
+      nearbyRadio.addListener("onBluetoothOff", tellBluetoothOff),
       nearbyRadio.addListener("onRadioChange", onChange),
       // Also how a permission granted in settings is noticed.
       AppState.addEventListener("change", onChange),

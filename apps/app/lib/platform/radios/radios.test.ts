@@ -11,6 +11,13 @@ async function pair(first, second) {
   return [await street.addDevice(first), await street.addDevice(second)];
 }
 
+async function discovering(options) {
+  const device = await street.addDevice(options);
+  await street.discover(device);
+  await street.clock.run(1000);
+  return device;
+}
+
 async function passes(author, reader, photoBytes = 0, limitMs = MINUTE) {
   const id = await street.publish(author, photoBytes);
   expect(await street.untilHeld(id, [reader], limitMs)).toBeLessThan(limitMs);
@@ -85,6 +92,36 @@ describe("over Bluetooth", () => {
     await passes(b, a);
   });
 
+  test("a phone advertises again when Bluetooth went off and on while the app slept", async () => {
+    const { radio } = await discovering(IPHONE);
+
+    radio.setConditions({ bluetooth: "off" });
+    radio.setConditions({ bluetooth: "on" });
+    await street.clock.run(5000);
+
+    expect(radio.peripheral.isHosting).toBe(true);
+  });
+
+  test("a dial that is cancelled at once leaves no connection", async () => {
+    const host = await street.addDevice();
+    await street.clock.settle(
+      host.radios.ports.peripheral.advertise(new Uint8Array(8)),
+    );
+    const { radio, radios } = await street.addDevice();
+    const { central } = radios.ports;
+    let address;
+    central.subscribe((event) => (address ??= event.address));
+    await street.clock.settle(central.startScan());
+    await street.clock.runUntil(() => !!address, MINUTE);
+
+    const outcome = central.connect(address).catch(({ message }) => message);
+    await street.clock.settle(central.disconnect(address));
+    await street.clock.run(15_000);
+
+    expect(await outcome).toContain("cancelled");
+    expect(radio.connections.size).toBe(0);
+  });
+
   test("flicking discovery keeps within the scan limit and ends silent", async () => {
     const [a, b] = await pair(ANDROID, ANDROID);
     await street.discover(b);
@@ -143,6 +180,16 @@ describe("over Wi-Fi Direct", () => {
 
     expect(await street.untilHeld(id, [b], 5 * MINUTE)).toBeLessThan(Infinity);
     expect(a.radio.usage.bluetoothBytes).toBeGreaterThan(500_000);
+  });
+
+  test("a phone whose Wi-Fi Direct will not start passes photos over Bluetooth", async () => {
+    const [a, b] = await pair(ANDROID, ANDROID);
+    a.p2p.faults.hasNoChannel = true;
+    await street.link(a, b);
+
+    await passes(a, b, 400_000, 5 * MINUTE);
+
+    expect(a.radio.usage.wifiBytes).toBe(0);
   });
 
   test("with Bluetooth off, a tap on a listed phone passes posts", async () => {

@@ -38,11 +38,17 @@ export function createWifiDirect(): WifiDirectPort {
 
   /** Any call to the library before this has worked crashes the app. */
   function initialise(): Promise<unknown> {
-    initialising ??= p2p.initialize().catch((error: CodedError) => {
-      if (error.code === ALREADY_INITIALISED) return;
-      initialising = undefined;
-      throw error;
-    });
+    initialising ??= p2p.initialize().then(
+      (hasChannel) => {
+        // The library never tries again, so this failure is kept.
+        if (!hasChannel) throw new Error("Wi-Fi Direct did not start");
+      },
+      (error: CodedError) => {
+        if (error.code === ALREADY_INITIALISED) return;
+        initialising = undefined;
+        throw error;
+      },
+    );
     return initialising;
   }
 

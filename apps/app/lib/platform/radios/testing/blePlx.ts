@@ -108,6 +108,8 @@ export function blePlx(radio: Radio, { central }: RadioPorts) {
     }
 
     async connectToDevice(id: string) {
+      // On Android it first asks whether the device is connected already.
+      if (!isIphone) await sleep(air.clock, 5);
       if (faults.dialsToFail > 0) {
         faults.dialsToFail--;
         await sleep(air.clock, 1000);

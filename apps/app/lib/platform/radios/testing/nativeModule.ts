@@ -19,6 +19,7 @@ export function nativeModule(radio: Radio, ports: RadioPorts) {
 
   conditions.subscribe(({ bluetooth }) => {
     isOpen &&= bluetooth === "on";
+    if (bluetooth !== "on") events.emit("onBluetoothOff");
     events.emit("onRadioChange");
   });
   peripheral.subscribe((event) => {

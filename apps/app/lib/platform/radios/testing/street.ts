@@ -14,6 +14,7 @@ function loadAdapters(radio: Radio) {
   const native = nativeModule(radio, hardware);
   const os = system(radio, hardware);
   const ble = blePlx(radio, hardware);
+  const p2p = wifiP2p(radio, hardware);
   const libraries = {
     "../../../../modules/nearby-radio": native,
     "expo-battery": os.battery,
@@ -21,13 +22,13 @@ function loadAdapters(radio: Radio) {
     "react-native-background-actions": os.backgroundActions,
     "react-native-ble-plx": ble,
     "react-native-tcp-socket": tcpSocket(radio, hardware),
-    "react-native-wifi-p2p": wifiP2p(radio, hardware),
+    "react-native-wifi-p2p": p2p,
   };
   jest.resetModules();
   for (const [name, library] of Object.entries(libraries))
     jest.doMock(name, () => library);
   const { radios } = require("../index") as { radios: Radios };
-  return { radios, native, os, ble };
+  return { radios, native, os, ble, p2p };
 }
 
 /** Simulated phones whose link managers run on the app's own adapters. */

@@ -72,15 +72,21 @@ export function system(radio: Radio, { conditions }: RadioPorts) {
   };
 
   let service: "stopped" | "starting" | "running" = "stopped";
+  const serviceTypes: string[] = [];
   const backgroundActions = {
+    serviceTypes,
     isRunning: () => service !== "stopped",
     // Resolves before Android has started the service, or refused to.
     async start(
       task: () => void,
       options: { foregroundServiceType?: string[] },
     ) {
-      if (options.foregroundServiceType?.join() !== "connectedDevice")
+      const types = options.foregroundServiceType ?? [];
+      if (!types.includes("connectedDevice"))
         radio.air.violation("The service has the wrong type.");
+      if (apiLevel >= 34 && types.includes("location"))
+        radio.air.violation("The service lacks the permission for its type.");
+      serviceTypes.splice(0, Infinity, ...types);
       if (!radio.conditions.foreground) throw new Error("Not allowed.");
       service = "starting";
       radio.air.clock.after(200, () => {

@@ -15,6 +15,7 @@ async function unlessBusy(answer: Promise<WifiAnswer>) {
 
 /** react-native-wifi-p2p after its Activity has gone: it sends no events. */
 export function wifiP2p(radio: Radio, { wifi }: RadioPorts) {
+  const faults = { hasNoChannel: false };
   let initialised = false;
   let group: WifiGroup | null = null;
   let devices: WifiDevice[] = [];
@@ -26,16 +27,19 @@ export function wifiP2p(radio: Radio, { wifi }: RadioPorts) {
   const onceInitialised =
     <Args extends unknown[]>(call: (...args: Args) => unknown) =>
     async (...args: Args) => {
-      if (!initialised) throw radio.air.violation("Wi-Fi Direct crashed.");
+      if (!initialised || faults.hasNoChannel)
+        throw radio.air.violation("Wi-Fi Direct crashed.");
       return call(...args);
     };
 
   return {
+    faults,
     async initialize() {
       if (radio.isIphone) throw radio.air.violation("No Wi-Fi Direct on iOS.");
       if (initialised) throw { code: "0x2" };
       if (!radio.conditions.foreground) throw { code: "0x0" };
-      return (initialised = true);
+      initialised = true;
+      return !faults.hasNoChannel;
     },
     startDiscoveringPeers: onceInitialised(() =>
       unlessBusy(wifi.startSearch()),
