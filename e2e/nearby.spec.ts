@@ -191,6 +191,20 @@ test("on Android 11 a banner names Location being off, as others do Wi-Fi and ad
     .toEqual(["location", "wifi", "bluetooth"]);
 });
 
+test("an iPhone with Bluetooth off is told where the switch is, since no button can open it", async ({
+  town,
+}) => {
+  const phone = await town.addPhone({
+    name: "Ana",
+    radio: { platform: "ios", conditions: { bluetooth: "off" } },
+  });
+  await tapDiscovery(phone);
+
+  const off = banner(phone, "Bluetooth is off");
+  await expect(off).toContainText("Control Centre");
+  await expect(off.getByRole("button")).toHaveCount(0);
+});
+
 test("with every permission denied, writing, reading, Global and export still work", async ({
   town,
 }) => {

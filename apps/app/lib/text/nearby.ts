@@ -53,6 +53,7 @@ export const nearby = {
   permissions,
 
   androidName: "In Android's settings it is called Nearby devices.",
+  iosSwitch: "The switch is in Control Centre, and in Settings.",
   allow: "Allow",
   openSettings: "Open settings",
   denied: (name: string) => `${name} permission is needed`,

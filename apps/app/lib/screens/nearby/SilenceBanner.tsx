@@ -26,22 +26,25 @@ function settingsButton(page: SettingsPage) {
 export function SilenceBanner({ silence }: { silence: Silence }) {
   const { nearby, state } = useNearby();
   const tone = silence.silences.includes("ble") ? "warning" : "accent";
+  const isAndroid = state.conditions?.platform === "android";
 
   if (!("permission" in silence)) {
-    const page = CURES[silence.cause];
+    // iOS opens only the app's own page, which has no switch for a radio.
+    const page = isAndroid ? CURES[silence.cause] : undefined;
+    const { title, message } = words.silences[silence.cause];
+    const needsDirections = !isAndroid && silence.cause === "bluetooth_off";
     return (
       <Banner
         tone={tone}
-        {...words.silences[silence.cause]}
+        title={title}
+        message={needsDirections ? `${message} ${words.iosSwitch}` : message}
         action={page && settingsButton(page)}
       />
     );
   }
 
   const { name, reason } = words.permissions[silence.permission];
-  const isRenamed =
-    state.conditions?.platform === "android" &&
-    silence.permission !== "location";
+  const isRenamed = isAndroid && silence.permission !== "location";
   const message = isRenamed ? `${reason} ${words.androidName}` : reason;
   if (silence.cause === "permission_blocked")
     return (
