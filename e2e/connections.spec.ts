@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { MAX_THREAD_BYTES } from "@osf/core/connections";
 import { Author, idOf } from "@osf/core/testing";
 import {
   expect,
@@ -12,6 +13,7 @@ import {
   addCode,
   button,
   dialogButton,
+  linkProfile,
   openThread,
   ownCode,
   say,
@@ -54,11 +56,7 @@ test("acceptance check 8: a private message follows acceptance, by relay alone",
 }) => {
   const ana = await town.addPhone({ name: "Ana", internet: true });
   const ben = await town.addPhone({ name: "Ben", internet: true });
-  for (const { page } of [ana, ben]) {
-    await openTab(page, "Settings");
-    await button(page, "Link online profile").click();
-    await expect(shown(page, "Your profile is linked")).toBeVisible();
-  }
+  for (const { page } of [ana, ben]) await linkProfile(page);
   await connectAndWrite(ana.page, ben.page);
 
   // The server holds this one until Ben is back.
@@ -180,4 +178,47 @@ test("a long thread opens at its end, pages back, and keeps unsent text", async 
   await button(page, "Send").click();
   await expect(shown(page, "Not delivered yet")).toBeInViewport();
   await expect(shown(page, "Half a thought")).toBeInViewport();
+  await expect(button(page, "Send again")).toBeInViewport();
+});
+
+test("a full thread says so, and takes messages again once it is cleared", async ({
+  town,
+}) => {
+  const phone = await town.addPhone({ name: "Ana", open: false });
+  const { page } = phone;
+  await seedThread(
+    phone,
+    Array.from({ length: 60 }, (_, i) => `Message ${i}.`),
+  );
+  await phone.withCore(({ store: { vault } }, bytes) => {
+    const key = vault.keys("connection/")[0]!;
+    const full = JSON.stringify({ ...vault.getJson<object>(key), bytes });
+    return vault.write([[key, new TextEncoder().encode(full)]]);
+  }, MAX_THREAD_BYTES);
+  await phone.open("/connections");
+  await openThread(page);
+  await expect(button(page, "Clear thread")).toBeInViewport({ ratio: 1 });
+  await page.getByLabel("Message", { exact: true }).fill("One more");
+  await button(page, "Send").click();
+  await expect(shown(page, "Clear it to write more")).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, "Clear thread").click();
+  await dialogButton(page, "Clear").click();
+  await expect(shown(page, "No messages yet")).toBeVisible();
+  await button(page, "Send").click();
+  await expect(shown(page, "Not delivered yet")).toHaveCount(1);
+  expect(await phone.storedText()).not.toContain("Message 59.");
+});
+
+test("a request by relay arrives when its recipient links a profile later", async ({
+  town,
+}) => {
+  const ana = await town.addPhone({ name: "Ana", internet: true });
+  const ben = await town.addPhone({ name: "Ben", internet: true });
+  await linkProfile(ana.page);
+  await addCode(ana.page, await ownCode(ben.page));
+  await linkProfile(ben.page);
+  await openTab(ben.page, "Connections");
+  await expect(button(ben.page, "Accept")).toBeVisible({ timeout: 60_000 });
 });

@@ -11,6 +11,7 @@ import {
 import {
   button,
   dialogButton,
+  linkProfile,
   seedArchive,
   seedThread,
   shown,
@@ -121,9 +122,7 @@ test("reset deletes a linked account first, and warns when it cannot", async ({
 }) => {
   const phone = await town.addPhone({ name: "Ana", internet: true });
   const { page } = phone;
-  await openTab(page, "Settings");
-  await button(page, "Link online profile").click();
-  await expect(shown(page, "Your profile is linked")).toBeVisible();
+  await linkProfile(page);
   phone.setInternet(false);
   await askToReset(page);
   await dialogButton(page, "Erase everything").click();

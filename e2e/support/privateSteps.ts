@@ -43,6 +43,12 @@ export async function addCode(page: Page, code: string): Promise<void> {
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
+export async function linkProfile(page: Page): Promise<void> {
+  await openTab(page, "Settings");
+  await button(page, "Link online profile").click();
+  await expect(shown(page, "Your profile is linked")).toBeVisible();
+}
+
 export async function openThread(page: Page): Promise<void> {
   await page.getByRole("button", { name: /Key fingerprint/ }).click();
   await expect(page.getByLabel("Message", { exact: true })).toBeVisible();

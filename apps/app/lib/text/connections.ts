@@ -1,6 +1,7 @@
 import {
   MAX_MESSAGE_CHARACTERS,
   MAX_PENDING,
+  MAX_THREAD_BYTES,
   MAX_UNDELIVERED,
 } from "@osf/core/connections";
 import { plural } from "./plural";
@@ -75,9 +76,17 @@ export const connections = {
     undelivered: "Not delivered yet",
     waiting: (count: number) => `${plural(count, "message")} waiting`,
     nearbyOnly:
-      "Delivers when nearby, with Discovery on. To use the internet, you both need a linked profile.",
+      "Delivers when nearby with Discovery on, or online if you both have a linked profile.",
     resend: "Send again",
     sharedPost: "Shared a post",
+    full: `This thread is full at ${MAX_THREAD_BYTES / 1e6} MB. New messages wait on their phone.`,
+    clear: {
+      action: "Clear thread",
+      title: "Clear this thread?",
+      message:
+        "Its messages are erased from this phone for good, undelivered ones too. The other phone keeps its own.",
+      confirm: "Clear",
+    },
     withdraw: {
       action: "Withdraw request",
       title: "Withdraw this request?",
@@ -103,6 +112,7 @@ export const connections = {
     too_many_requests: `${MAX_PENDING} of your requests are unanswered. Withdraw one first.`,
     not_accepted: "You can send messages once the request is accepted.",
     message_invalid: `A message is 1 to ${plural(MAX_MESSAGE_CHARACTERS, "character")}.`,
+    thread_full: "This thread is full. Clear it to write more.",
     too_many_undelivered: `${MAX_UNDELIVERED} messages are still waiting. You can write more once they are delivered.`,
   },
 };

@@ -1,7 +1,13 @@
 import mitt from "mitt";
+import { toUtf8 } from "../bytes";
 import { jsonWrite, Table } from "../store";
 import type { RecordJson } from "../records";
 import type { Vault } from "../store";
+
+/** MMKV holds its whole file in memory, and a connection can write at will. */
+export const MAX_THREAD_BYTES = 10_000_000;
+/** Roughly what a message's keys and seals take, besides the message. */
+const OVERHEAD_BYTES = 250;
 
 export type ConnectionState =
   "pending_out" | "pending_in" | "accepted" | "rejected";
@@ -18,8 +24,12 @@ export interface Connection {
   updatedAt: string;
   /** This phone's request or acceptance, until it has been answered. */
   introduction: { id: string; record: RecordJson } | null;
-  /** How many messages the thread holds. */
+  /** The position of the next message. */
   length: number;
+  /** The position of the first message, once the thread has been cleared. */
+  start?: number;
+  /** The room that the messages take, once there are any. */
+  bytes?: number;
   unread: number;
   /** The positions of sent messages that are not yet acknowledged. */
   waiting: number[];
@@ -32,6 +42,10 @@ export interface StoredMessage {
   postId: string | null;
   /** The sender's clock, in milliseconds since 1970. */
   sentAt: number;
+}
+
+export function isFull({ bytes = 0 }: Connection): boolean {
+  return bytes >= MAX_THREAD_BYTES;
 }
 
 /**
@@ -80,18 +94,21 @@ export class AddressBook {
     return this.messages.get(`${threadId}/${position}`);
   }
 
-  hasReceived({ threadId, length }: Connection, id: string): boolean {
+  hasReceived(
+    { threadId, start = 0, length }: Connection,
+    id: string,
+  ): boolean {
     const position = this.vault.getJson<number>(`received/${threadId}/${id}`);
     // A crash can leave the note without its message.
     return (
       position !== undefined &&
       position < length &&
-      this.message(threadId, position)?.id === id
+      (position < start || this.message(threadId, position)?.id === id)
     );
   }
 
   async append(connection: Connection, message: StoredMessage): Promise<void> {
-    const { threadId, length, unread, waiting } = connection;
+    const { threadId, length, bytes = 0, unread, waiting } = connection;
     const incoming = message.direction === "in";
     if (incoming) {
       const note = jsonWrite(`received/${threadId}/${message.id}`, length);
@@ -101,8 +118,28 @@ export class AddressBook {
     await this.save({
       ...connection,
       length: length + 1,
+      bytes: bytes + toUtf8(JSON.stringify(message)).length + OVERHEAD_BYTES,
       unread: incoming ? unread + 1 : unread,
       waiting: incoming ? waiting : [...waiting, length],
+    });
+  }
+
+  /** The notes of what was received stay, so that a replay brings nothing back. */
+  async clear(connection: Connection): Promise<void> {
+    const { threadId, start = 0, length } = connection;
+    // The messages go first, so that a crash leaves something to clear again.
+    await this.messages.change(
+      Array.from({ length: length - start }, (_, i) => [
+        `${threadId}/${start + i}`,
+        undefined,
+      ]),
+    );
+    await this.save({
+      ...connection,
+      start: length,
+      bytes: 0,
+      unread: 0,
+      waiting: [],
     });
   }
 }

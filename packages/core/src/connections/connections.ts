@@ -1,6 +1,7 @@
 import mitt from "mitt";
 import { Failure } from "../failure";
 import { fingerprintOf, randomUuid } from "../records";
+import { isFull } from "./addressBook";
 import { connectionCodeOf, readConnectionCode } from "./connectionCode";
 import { MAX_MESSAGE_CHARACTERS, messageTextSchema } from "./envelopes";
 import { Mailroom, MAX_PENDING } from "./mailroom";
@@ -21,6 +22,7 @@ export type ConnectionFailure =
   | "too_many_requests"
   | "not_accepted"
   | "message_invalid"
+  | "thread_full"
   | "too_many_undelivered";
 
 export type AddOutcome =
@@ -34,6 +36,8 @@ export interface Peer {
   state: ConnectionState;
   updatedAt: string;
   messages: number;
+  /** Nothing is sent or taken until the thread is cleared. */
+  full: boolean;
   unread: number;
   undelivered: number;
   /** How a message would leave now. Null: when the phones are next near. */
@@ -120,9 +124,11 @@ export class Connections {
   /** The last `count` messages, oldest first. Only those are read from disk. */
   messages(threadId: string, count: number): Message[] {
     const { book } = this.mailroom;
-    const { length = 0, waiting = [] } = book.thread(threadId) ?? {};
+    const connection = book.thread(threadId);
+    if (!connection) return [];
+    const { start = 0, length, waiting } = connection;
     const messages: Message[] = [];
-    for (let at = Math.max(0, length - count); at < length; at++) {
+    for (let at = Math.max(start, length - count); at < length; at++) {
       const message = book.message(threadId, at);
       if (message)
         messages.push({ ...message, delivered: !waiting.includes(at) });
@@ -187,6 +193,8 @@ export class Connections {
           "message_invalid",
           `A message is 1 to ${MAX_MESSAGE_CHARACTERS} characters.`,
         );
+      if (isFull(connection))
+        throw refusal("thread_full", "This thread is full. Clear it first.");
       if (connection.waiting.length >= MAX_UNDELIVERED)
         throw refusal(
           "too_many_undelivered",
@@ -209,6 +217,13 @@ export class Connections {
     if (!connection) return;
     this.resendTo(connection.peerKey);
     this.seek(connection);
+  }
+
+  /** Erases the thread on this phone, undelivered messages included. */
+  clear(threadId: string): Promise<void> {
+    return this.change(threadId, (connection) =>
+      this.mailroom.book.clear(connection),
+    );
   }
 
   markRead(threadId: string): Promise<void> {
@@ -258,7 +273,8 @@ export class Connections {
       fingerprint: fingerprintOf(this.phone.ports.crypto, peerKey),
       state,
       updatedAt,
-      messages: connection.length,
+      messages: connection.length - (connection.start ?? 0),
+      full: isFull(connection),
       unread,
       undelivered: connection.waiting.length,
       route: !route ? null : route === this.relay ? "relay" : "nearby",

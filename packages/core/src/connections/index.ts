@@ -1,3 +1,4 @@
+export { MAX_THREAD_BYTES } from "./addressBook";
 export { groupedCode } from "./connectionCode";
 export * from "./connections";
 export { MAX_MESSAGE_CHARACTERS } from "./envelopes";

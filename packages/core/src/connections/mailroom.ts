@@ -2,7 +2,7 @@ import mitt from "mitt";
 import pLimit from "p-limit";
 import { toBase64 } from "../bytes";
 import { randomUuid, recordFromJson, recordToJson } from "../records";
-import { AddressBook } from "./addressBook";
+import { AddressBook, isFull } from "./addressBook";
 import { damagedCode } from "./connectionCode";
 import { openLetter, openRequest, sealLetter, sealRequest } from "./envelopes";
 import { readIntroduction, signIntroduction } from "./introductions";
@@ -201,6 +201,8 @@ export class Mailroom {
       return false;
     }
     if (this.book.hasReceived(connection, id)) return true;
+    // Unacknowledged, it waits on the sender's phone until there is room.
+    if (isFull(connection)) return false;
     const { text, sentAt, postId, post } = letter;
     if (postId && post) await admitSharedPost(this.phone, postId, post);
     await this.book.append(connection, {

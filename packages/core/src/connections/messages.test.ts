@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { MAX_ENVELOPE_BYTES } from "../nearby/stream";
 import { Author, deliver, idOf, testPorts } from "../testing";
-import { AddressBook } from "./addressBook";
+import { AddressBook, MAX_THREAD_BYTES } from "./addressBook";
 import { MAX_UNDELIVERED } from "./connections";
 import { packEnvelope, sealLetter, unpackEnvelope } from "./envelopes";
 import {
@@ -188,6 +188,41 @@ test("empty and overlong messages, and too many undelivered ones, are refused", 
   await expect(say(ana, "Hello?")).rejects.toMatchObject({
     code: "too_many_undelivered",
   });
+});
+
+test("a full thread takes nothing more and loses nothing, until it is cleared", async () => {
+  const { ana, ben: before, meeting, letter } = await intercepted();
+  meeting.first.meddle = (envelope) => [envelope];
+  meeting.second.receive(letter);
+  const { vault } = before.phone.store;
+  // Ana's phone empties its own side as it goes, as a hostile one would.
+  while (!before.connections.peers()[0]!.full) {
+    await say(ana, "\u0001".repeat(2_000));
+    await meeting.settled();
+    await ana.connections.clear(threadOf(ana));
+  }
+  await say(ana, "One too many");
+  await meeting.part();
+  const stored = vault
+    .keys("message/")
+    .reduce((sum, key) => sum + vault.get(key)!.length, 0);
+  expect(stored).toBeLessThan(MAX_THREAD_BYTES);
+  expect([textsOf(before)[0], undelivered(ana)]).toEqual([
+    "Meet at the school",
+    1,
+  ]);
+  await expect(say(before, "Stop")).rejects.toMatchObject({
+    code: "thread_full",
+  });
+
+  await before.connections.clear(threadOf(before));
+  expect(vault.keys("message/")).toEqual([]);
+  const ben = await restarted(before);
+  const next = await new Meeting(ana, ben).settled();
+  next.second.receive(letter);
+  await next.part();
+  expect([textsOf(ben), undelivered(ana)]).toEqual([["One too many"], 0]);
+  expect(ben.connections.peers()[0]).toMatchObject({ messages: 1, unread: 1 });
 });
 
 test("opening a thread reads only the page that is shown", async () => {

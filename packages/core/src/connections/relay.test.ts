@@ -1,4 +1,5 @@
 import { MemoryRelay, until } from "../sync/testing";
+import { handClock } from "../testing";
 import { unpackEnvelope } from "./envelopes";
 import {
   connectedPair,
@@ -12,9 +13,12 @@ import {
 import type { Notice } from ".";
 import type { Person } from "./testing";
 
+const stops: (() => void)[] = [];
+afterEach(() => stops.splice(0).forEach((stop) => stop()));
+
 function goOnline(server: MemoryRelay, { connections, phone }: Person) {
   const relay = server.relayFor(phone.identity.publicKey!);
-  connections.relayThrough(relay);
+  stops.push(connections.relayThrough(relay));
   return relay;
 }
 
@@ -104,6 +108,44 @@ test("without a profile on the other side the thread waits for nearby, until a r
   ana.connections.resend(threadOf(ana));
   await until(() => peerOf(ana).undelivered === 0);
   expect(textsOf(ben)).toEqual(["One", "Two"]);
+});
+
+describe("a request to someone with no profile", () => {
+  async function asked() {
+    const server = new MemoryRelay();
+    const timers = new Set<() => void>();
+    const clock = handClock();
+    clock.after = (_, run) => {
+      timers.add(run);
+      return () => timers.delete(run);
+    };
+    const [ana, ben] = [await person("Ana", { clock }), await person("Ben")];
+    timers.clear();
+    const send = jest.spyOn(goOnline(server, ana), "send");
+    await ana.connections.add(ben.connections.ownCode());
+    const refused = () => until(() => peerOf(ana).route === null);
+    await refused();
+    const wait = () =>
+      [...timers].forEach((run) => timers.delete(run) && run());
+    return { server, ben, send, wait, refused };
+  }
+
+  test("arrives by itself once they link one", async () => {
+    const { server, ben, wait } = await asked();
+    goOnline(server, ben);
+    wait();
+    await until(() => statesOf(ben).length > 0);
+    expect(statesOf(ben)).toEqual(["pending_in"]);
+  });
+
+  test("is not tried for ever", async () => {
+    const { send, wait, refused } = await asked();
+    for (let i = 0; i < 30; i++) {
+      wait();
+      await refused();
+    }
+    expect(send).toHaveBeenCalledTimes(10);
+  });
 });
 
 test("the server cannot change a message's id or sender, or send it back", async () => {

@@ -1,11 +1,19 @@
 import { toUtf8 } from "../bytes";
+import { Backoff } from "../sync";
 import { readSealed } from "./envelopes";
 import { SentLog } from "./sentLog";
+import type { Cancel } from "../ports";
 import type { Relay, RelayEnvelope } from "../sync";
 import type { Sealed } from "./envelopes";
 import type { Mailroom } from "./mailroom";
 
 const BINDING = toUtf8("relay");
+/**
+ * Nothing says when a peer links a profile, so a refusal is tried again. Only
+ * for about 20 minutes on one connection, so that an idle phone stays silent.
+ */
+const RETRY = { firstMs: 5_000, longestMs: 300_000 };
+const MOST_RETRIES = 9;
 
 /** Private mail through the server, which holds it for a phone that is away. */
 export class RelayRoute {
@@ -13,23 +21,34 @@ export class RelayRoute {
   /** Peers for whom the server took nothing: no profile, or a full queue. */
   private readonly refused = new Set<string>();
   private readonly sending = new Set<string>();
-  readonly stop: () => void;
+  private readonly backoff: Backoff;
+  private retries = 0;
+  private readonly unlisten: Cancel;
 
   constructor(
     private readonly mailroom: Mailroom,
     private readonly relay: Relay,
     private readonly onChange: () => void,
   ) {
-    this.stop = relay.listen({
+    this.backoff = new Backoff(mailroom.phone.ports.clock, RETRY);
+    this.unlisten = relay.listen({
       connected: () => {
         this.sent = new SentLog();
         this.refused.clear();
+        this.backoff.reset();
+        this.retries = 0;
         this.flush();
         onChange();
       },
       disconnected: onChange,
       received: (envelope) => this.receive(envelope),
     });
+  }
+
+  stop(): void {
+    this.unlisten();
+    this.retries = MOST_RETRIES;
+    this.backoff.reset();
   }
 
   flush(): void {
@@ -77,10 +96,17 @@ export class RelayRoute {
     // An answer from before a reconnect says nothing about the new connection.
     if (outcome !== "queued" && log === this.sent) {
       this.refused.add(peerKey);
+      if (this.retries < MOST_RETRIES) this.backoff.schedule(this.retry);
       this.onChange();
     }
     return outcome === "queued";
   }
+
+  private readonly retry = (): void => {
+    this.retries++;
+    for (const peerKey of [...this.refused]) this.resend(peerKey);
+    this.onChange();
+  };
 
   private async receive(envelope: RelayEnvelope): Promise<void> {
     const { peerKey, nonce, ciphertext } = envelope;

@@ -1,5 +1,6 @@
 export type { Account } from "./account";
 export { cleanAddress } from "./address";
+export { Backoff } from "./backoff";
 export type { SyncFailure } from "./failures";
 export * from "./online";
 export { publishSafetyUpdates } from "./publish";

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { useConnections } from "../../state/connections";
 import { Bubble } from "./Bubble";
+import { Delivery } from "./Delivery";
 import type { Message, Peer } from "@osf/core/connections";
 import type { FlashListRef } from "@shopify/flash-list";
 
@@ -31,6 +32,7 @@ export function Messages({ peer }: { peer: Peer }) {
       data={messages}
       renderItem={({ item }) => <Bubble {...item} />}
       keyExtractor={({ direction, id }) => direction + id}
+      ListFooterComponent={<Delivery peer={peer} />}
       maintainVisibleContentPosition={FROM_THE_BOTTOM}
       onStartReached={() => setFirst((at) => Math.max(0, at - PAGE))}
       keyboardShouldPersistTaps="handled"

@@ -2,49 +2,23 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { ScrollView, View } from "react-native";
 import {
-  Button,
   ConfirmDialog,
   EmptyState,
   Fingerprint,
   IconButton,
   presentableName,
-  Row,
   Screen,
   AuthorName,
-  Text,
 } from "../../components";
 import { useConnections } from "../../state/connections";
 import { watchThread } from "../../state/privateMessages";
 import { text } from "../../text";
-import { size, space } from "../../theme";
+import { size } from "../../theme";
 import { MessageField } from "./MessageField";
 import { Messages } from "./Messages";
 import type { Peer } from "@osf/core/connections";
 
 const words = text.connections.thread;
-
-function Waiting({ peer }: { peer: Peer }) {
-  const connections = useConnections();
-  if (peer.undelivered === 0 || peer.route === "nearby") return null;
-  return (
-    <Row
-      style={{
-        paddingLeft: space.lg,
-        paddingRight: space.xs,
-        paddingTop: space.sm,
-      }}
-    >
-      <Text role="status" variant="caption" color="muted" style={{ flex: 1 }}>
-        {peer.route ? words.waiting(peer.undelivered) : words.nearbyOnly}
-      </Text>
-      <Button
-        variant="quiet"
-        label={words.resend}
-        onPress={() => connections.resend(peer.threadId)}
-      />
-    </Row>
-  );
-}
 
 function Thread({ peer, onBack }: { peer: Peer; onBack(): void }) {
   const connections = useConnections();
@@ -87,12 +61,7 @@ function Thread({ peer, onBack }: { peer: Peer; onBack(): void }) {
           onPress={() => setRemoving(true)}
         />
       }
-      footer={
-        <>
-          <Waiting peer={peer} />
-          <MessageField peer={peer} />
-        </>
-      }
+      footer={<MessageField peer={peer} />}
     >
       {peer.messages > 0 ? (
         <Messages peer={peer} />
