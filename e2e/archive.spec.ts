@@ -31,7 +31,10 @@ test("acceptance check 7: after a relaunch the archive asks to be unlocked, then
   await page.getByLabel("Note (optional)").fill("For the inquiry");
   await expectAccessible(page);
   await button(page, "Save").click();
-  await expect(shown(page, "In the archive")).toBeVisible();
+  await expect(shown(page, "Saved to the archive")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  // While it is locked, a saved post looks like any other.
+  await expect(button(page, "Archive")).toBeVisible();
   await phone.withCore(({ store }, id) => store.posts.delete(id), idOf(post));
 
   await phone.open();

@@ -9,7 +9,7 @@ const sharedFolder = () => new Directory(Paths.cache, "shared");
 
 /**
  * Opens the system's share sheet. The file outlives the sheet, since the chosen
- * app may read it later; the next export or a reset removes it.
+ * app may read it later; the next export, launch or reset removes it.
  */
 export async function shareFile(
   name: string,

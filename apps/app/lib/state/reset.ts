@@ -13,6 +13,9 @@ export function eraseEverything(ports: StoragePorts): Promise<void> {
   return resetPhone(ports, eraseOutside);
 }
 
-export function finishErasing(ports: StoragePorts): Promise<void> {
-  return finishInterruptedReset(ports, eraseOutside);
+/** At launch: the rest of a reset, and the last export, which is not encrypted. */
+export async function finishErasing(ports: StoragePorts): Promise<void> {
+  await finishInterruptedReset(ports, eraseOutside);
+  // A file that will not go must not keep the app from opening.
+  await eraseSharedFiles().catch(() => {});
 }

@@ -33,7 +33,7 @@ export const settings = {
     hint: "Erase everything on this phone",
     title: "Erase everything?",
     message:
-      "Your key, posts, photos, drafts, connections, archive and exported files are erased from this phone for good. Copies of your posts elsewhere remain.",
+      "Your key, posts, photos, drafts, connections and archive are erased from this phone for good. Copies of your posts elsewhere remain, and so do exports that you saved or sent.",
     accountFirst: "Your online account is deleted first.",
     accountStays:
       "Your online account could not be deleted. If you erase now it stays on the server, and only a backup of your identity can delete it.",

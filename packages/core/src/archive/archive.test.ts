@@ -76,7 +76,7 @@ test("an archived post is not evicted until it is removed from the archive", asy
 
   await archive.remove(archive.keys()[0]!);
   expect(phone.store.posts.held(id)?.archived).toBe(false);
-  expect([archive.keys(), archive.holds(id)]).toEqual([[], false]);
+  expect([archive.keys(), archive.shows(id)]).toEqual([[], false]);
   expect(await phone.store.vault.listFiles("archived-")).toEqual([]);
 });
 
@@ -95,7 +95,7 @@ test("a photo that arrives after its post was saved joins the copy", async () =>
   expect(await archive.photo(key!)).toEqual(photo.bytes);
 });
 
-test("the newest is first, and saving again keeps one copy and its note", async () => {
+test("the newest is first, and saving again keeps one copy and both notes", async () => {
   const phone = await testPhone();
   const posts = Array.from({ length: 11 }, (_, i) =>
     author.post({ text: `${i}` }),
@@ -103,10 +103,11 @@ test("the newest is first, and saving again keeps one copy and its note", async 
   await deliver(phone, posts);
   const archive = await unlocked(phone);
   for (const post of posts) await archive.save(idOf(post), "First");
-  await archive.save(idOf(posts[0]!), "Second");
+  for (const note of ["First", "", "Second"])
+    await archive.save(idOf(posts[0]!), note);
   const listed = archive.keys().map((key) => archive.post(key)!);
   expect(listed.map(({ id }) => id)).toEqual(posts.map(idOf).reverse());
-  expect(listed.at(-1)!.note).toBe("First");
+  expect(listed.at(-1)!.note).toBe("First\n\nSecond");
 });
 
 test("a locked archive takes a post, and gives nothing out", async () => {
@@ -115,8 +116,10 @@ test("a locked archive takes a post, and gives nothing out", async () => {
   const archive = await unlocked(phone);
   await archive.save(id);
   const [key] = archive.keys();
+  expect(archive.shows(id)).toBe(true);
   archive.lock.close();
 
+  expect(archive.shows(id)).toBe(false);
   const locked = expect.objectContaining({ code: "archive_locked" });
   expect(() => archive.keys()).toThrow(locked);
   expect(() => archive.post(key!)).toThrow(locked);

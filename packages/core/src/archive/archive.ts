@@ -63,11 +63,12 @@ export class Archive {
     return this.vault.close();
   }
 
-  holds(postId: string): boolean {
-    return this.keyOf(postId) !== undefined;
+  /** Even whether it holds a post is kept back while it is locked. */
+  shows(postId: string): boolean {
+    return this.lock.isOpen && this.keyOf(postId) !== undefined;
   }
 
-  /** Saving a post again keeps the first copy and its note. */
+  /** Saving a post again keeps the first copy, and adds to its note. */
   save(postId: string, typedNote = ""): Promise<void> {
     return this.inTurn(async () => {
       const note = typedNote.trim() || null;
@@ -77,7 +78,14 @@ export class Archive {
           `A note is at most ${MAX_NOTE_CHARACTERS} characters.`,
         );
       const held = this.keyOf(postId);
-      if (!held || !this.copies.get(held)) {
+      const first = held && this.copies.get(held);
+      if (first) {
+        const notes = [...new Set([first.note, note])].filter(Boolean);
+        await this.copies.set(held, {
+          ...first,
+          note: notes.join("\n\n") || null,
+        });
+      } else {
         const savedAt = new Date(this.phone.ports.clock.now()).toISOString();
         await this.copy(held ?? this.nextKey(postId), {
           postId,

@@ -74,7 +74,7 @@ export function ArchiveRow({ postId }: { postId: string }) {
     );
   return (
     <>
-      {archive.holds(postId) ? (
+      {archive.shows(postId) ? (
         <SettingsRow icon="archive" title={words.saved} />
       ) : (
         <SettingsRow
