@@ -134,7 +134,7 @@ test("the page is accessible in light and dark, and says when the demo has stopp
   await expect(page.getByRole("alert")).toContainText("The demo has stopped");
 });
 
-test("another site cannot work the switches, and an unknown switch is refused", async ({
+test("another site cannot work the switches, and an unknown switch or broken JSON is refused", async ({
   town,
   request,
 }) => {
@@ -145,7 +145,15 @@ test("another site cannot work the switches, and an unknown switch is refused", 
     headers: { Origin: "http://127.0.0.1:1" },
   });
   const unknown = await request.patch(url, { data: { add: "Z" } });
+  const broken = await request.patch(url, {
+    data: Buffer.from('{"add":'),
+    headers: { "Content-Type": "application/json" },
+  });
 
   expect([foreign.status(), unknown.status()]).toEqual([403, 400]);
+  expect([broken.status(), await broken.json()]).toEqual([
+    400,
+    { error: "The body is not readable JSON." },
+  ]);
   expect(town.demo.neighbourhood.phones.size).toBe(0);
 });
