@@ -34,7 +34,7 @@ export const online = {
     addressHint: "Leave it empty to use no server.",
     message:
       "Your posts, and those that this phone carries, are uploaded to this server.",
-    willUnlink: "Changing the server unlinks your online profile.",
+    willUnlink: "Moving to another server unlinks your online profile.",
     restore: "Use the app's own server",
     meteredPhotos: "Upload others' photos on mobile data",
     meteredPhotosHint:

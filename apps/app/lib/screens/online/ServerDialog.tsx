@@ -1,8 +1,14 @@
 import { useState } from "react";
-import { Banner, Button, ConfirmDialog, Input } from "../../components";
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  Input,
+  useAction,
+} from "../../components";
 import { loadSettings } from "../../platform/settings";
 import { useOnline } from "../../state/online";
-import { failureText, text } from "../../text";
+import { text } from "../../text";
 
 const words = text.online.server;
 
@@ -10,24 +16,16 @@ export function ServerDialog({ onClose }: { onClose(): void }) {
   const online = useOnline();
   const { serverUrl } = loadSettings();
   const [typed, setTyped] = useState(online.status().address ?? "");
-  const [error, setError] = useState<string>();
+  const save = useAction(async () => {
+    // Restoring follows the build, also when a later one moves its server.
+    if (typed === serverUrl) await online.restoreAddress();
+    else await online.setAddress(typed);
+    onClose();
+  });
 
   function type(address: string) {
     setTyped(address);
-    setError(undefined);
-  }
-
-  async function save() {
-    try {
-      // Restoring follows the build, also when a later one moves its server.
-      await (typed === serverUrl
-        ? online.restoreAddress()
-        : online.setAddress(typed));
-      return true;
-    } catch (failure) {
-      setError(failureText(failure));
-      return false;
-    }
+    save.clearError();
   }
 
   return (
@@ -35,7 +33,7 @@ export function ServerDialog({ onClose }: { onClose(): void }) {
       title={words.title}
       message={words.message}
       confirmLabel={text.common.save}
-      onConfirm={save}
+      onConfirm={() => save.run().then(() => false)}
       onClose={onClose}
     >
       <Input
@@ -46,7 +44,7 @@ export function ServerDialog({ onClose }: { onClose(): void }) {
         autoCapitalize="none"
         autoCorrect={false}
         value={typed}
-        error={error}
+        error={save.error}
         onChangeText={type}
       />
       {online.account.linked && <Banner message={words.willUnlink} />}

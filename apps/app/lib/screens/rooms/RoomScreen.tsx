@@ -8,7 +8,6 @@ import {
   EmptyState,
   Fingerprint,
   presentableName,
-  Row,
   Screen,
   Text,
   useAction,
@@ -29,12 +28,12 @@ function About({ room }: { room: RoomBody }) {
   return (
     <>
       <RoomFacts room={room} />
-      <Row wrap>
+      <View>
         <Text variant="caption" color="muted">
           {words.createdBy}
         </Text>
         <Fingerprint value={fingerprintOf(crypto, room.creatorKey)} />
-      </Row>
+      </View>
     </>
   );
 }
