@@ -164,6 +164,36 @@ test("both fail on a photo added to a post that signed none", async () => {
   expect((await verify(files)).stderr).toMatch(/the post signed no photo/);
 });
 
+test("both fail when the photo is taken out, with the checksums rewritten", async () => {
+  const { "photo.jpg": _, ...rest } = withPhoto;
+  const files = tampered(rest, {});
+  expect(await runReadme(files)).toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining("FAILED: photo.jpg is missing"),
+  });
+  expect((await verify(files)).stderr).toMatch(/photo.jpg is missing/);
+});
+
+test("both pass a post with no photo, and one whose photo had not arrived", async () => {
+  const posts = [author.post(), author.post({ photoHash: testJpeg().hash })];
+  await peer.import(posts);
+  for (const post of posts) {
+    const files = await exported(idOf(post));
+    expect((await runReadme(files)).stdout).toMatch(/ALL CHECKS PASSED\n$/);
+    expect((await verify(files)).code).toBe(0);
+  }
+});
+
+test("a folder cannot hold another post than the one it is named for", async () => {
+  const files = Object.entries(withPhoto).map(([name, bytes]) => [
+    `${"a".repeat(64)}/${name}`,
+    bytes,
+  ]);
+  expect((await verify(Object.fromEntries(files))).stderr).toMatch(
+    /not the post that its folder names/,
+  );
+});
+
 test("the chain holds the name, room and safety records, and each is checked", async () => {
   const room = author.room();
   const post = author.post({ roomId: roomIdOf(idOf(room)) });

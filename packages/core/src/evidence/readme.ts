@@ -4,7 +4,7 @@ import { TITLE } from "./layout";
 // Nothing that an author typed goes into a README, so none of it can pose as an
 // instruction. The `case` patterns cannot match inside a JSON string, where
 // every quote is escaped.
-const COMMANDS = String.raw`
+const commands = (withoutPhoto: string) => String.raw`
     base64 -d < post.json > signed.json &&
     base64 -d < signature.txt > signature.bin &&
     { printf MCowBQYDK2VwAyEA; cat pubkey.txt; } | base64 -d > pubkey.der &&
@@ -19,12 +19,20 @@ const COMMANDS = String.raw`
         *",\"photoHash\":\"$(sha256sum < photo.jpg | cut -c1-64)\","*) echo "Photo: is the signed photo" ;;
         *) echo "FAILED: photo.jpg is not the signed photo"; false ;;
       esac
-    else echo "Photo: none in this folder"; fi &&
+    else
+      case "$(cat signed.json)" in
+        *',"photoHash":null,'*) echo "Photo: none was signed" ;;
+        *) ${withoutPhoto} ;;
+      esac
+    fi &&
     sha256sum -c sha256sums.txt &&
     echo "Post id: $(sha256sum < signed.json | cut -c1-64)" &&
     echo "Key fingerprint: $(base64 -d < pubkey.txt | sha256sum | cut -c1-20)" &&
     echo "ALL CHECKS PASSED"
 `;
+
+const PHOTO_NEVER_ARRIVED = 'echo "Photo: had not arrived, so NOT CHECKED"';
+const PHOTO_REMOVED = 'echo "FAILED: photo.jpg is missing"; false';
 
 const CLAIMS = `The time and the place in a post are its author's claims. A signature does not
 show that either is true.`;
@@ -62,7 +70,7 @@ HOW TO CHECK IT
 
 Run this in a shell, in this folder. It needs OpenSSL 3 and coreutils. The post
 holds only if the last line printed is ALL CHECKS PASSED.
-${COMMANDS}
+${commands(missingPhoto ? PHOTO_NEVER_ARRIVED : PHOTO_REMOVED)}
 The post is then in signed.json. This README and sha256sums.txt are not signed,
 so trust the id and the fingerprint that the commands print. That is also why
 they compare the photo with the hash inside the signed post.

@@ -77,6 +77,9 @@ class FolderCheck {
         `this bundle has format ${format}, which needs a newer version`,
       );
     const post = await this.post();
+    const namedId = /(?:^|\/)([0-9a-f]{64})\/$/.exec(folder)?.[1];
+    if (namedId && namedId !== post.id)
+      throw new Error(`${FILES.post} is not the post that its folder names`);
     const checked = {
       post,
       fingerprint: fingerprintOf(this.crypto, post.signer),
@@ -130,10 +133,21 @@ class FolderCheck {
 
   private photo(signedHash: string | null): CheckedPost["photo"] {
     const hash = this.hashOf(FILES.photo);
-    if (!hash) return signedHash ? "missing" : "none";
+    if (!hash) return signedHash ? this.missingPhoto(signedHash) : "none";
     if (hash === signedHash) return "matches";
     throw new Error(
       `${FILES.photo} ${signedHash ? "does not match the signed photoHash" : "is here, but the post signed no photo"}`,
+    );
+  }
+
+  /** An export names a photo that it lacks; any other has been taken out. */
+  private missingPhoto(signedHash: string): "missing" {
+    const isNamed =
+      this.contents.has(FILES.readme) &&
+      this.text(FILES.readme).includes(signedHash);
+    if (isNamed) return "missing";
+    throw new Error(
+      `${FILES.photo} is missing, though the post signed a photo`,
     );
   }
 
