@@ -6,6 +6,7 @@ import {
   portOption,
   repeated,
   safetyKeyOption,
+  single,
 } from "../terminal";
 import { parseAddress } from "./address";
 
@@ -28,14 +29,15 @@ export function peerCommand(): Command {
     .action(async (options) => (await actions()).init(options));
 
   add("post", "sign and store a post, and print its id")
-    .requiredOption("--text <text>", "what to say")
+    .requiredOption("--text <text>", "what to say", single)
     .option("--link <url>", "a link (up to 3)", repeated(String))
-    .option("--source <text>", "a URL or a citation")
+    .option("--source <text>", "a URL or a citation", single)
     .option(
       "--photo <file>",
       "a photo, which is re-encoded without its metadata",
+      single,
     )
-    .option("--at <lat,lon>", "a place, which is rounded to about 1 km")
+    .option("--at <lat,lon>", "a place, which is rounded to about 1 km", single)
     .action(async (options) => (await actions()).post(options));
 
   add("feed", "print every visible post, newest first")

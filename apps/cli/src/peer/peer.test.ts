@@ -150,10 +150,12 @@ test("each mistake gets one line that names it, and stores nothing", async () =>
     [["post", "--text", "x".repeat(2_001)], /2,?000/],
     [["post", "--text", "x", "--link", "javascript:alert(1)"], /http/],
     [["post", "--text", "x", "--at=91,0"], /latitude/i],
+    [["post", "--text", "x", "--at=London"], /position must be a pair/],
     [
       ["post", "--text", "x", "--photo", bench.file("note.jpg", "no picture")],
       /image|photo/i,
     ],
+    [["post", "--text", "x", "--photo", "a", "--photo", "b"], /only once/],
     [["post", "--txet", "x"], /--text/],
     [["import", nowhere], /no such file/],
     [["delete", "a".repeat(64)], /No post a+ is held/],
@@ -167,6 +169,8 @@ test("each mistake gets one line that names it, and stores nothing", async () =>
   writeFileSync(file, '{"format":2}');
   expectFailure(await ana.attempt("feed"), /newer version/);
   expect(readFileSync(file, "utf8")).toBe('{"format":2}');
+  writeFileSync(join(ana.folder, "peer.db"), "no database".repeat(100));
+  expectFailure(await ana.attempt("feed"), /Cannot open .*peer\.db/);
 });
 
 test("import counts each line, keeps hops, obeys safety keys and remembers deletes", async () => {

@@ -38,16 +38,18 @@ function openLocked(folder: string): Database.Database {
     return db;
   } catch (error) {
     db.close();
-    if (
-      error instanceof Database.SqliteError &&
-      error.code.startsWith("SQLITE_BUSY")
-    ) {
+    if (!(error instanceof Database.SqliteError)) throw error;
+    if (error.code.startsWith("SQLITE_BUSY")) {
       throw new Failure(
         "folder_in_use",
         `${folder} is in use by another osf process. Stop that one first.`,
       );
     }
-    throw error;
+    throw new Failure(
+      "folder_damaged",
+      `Cannot open ${databaseIn(folder)}: ${error.message}`,
+      { cause: error },
+    );
   }
 }
 

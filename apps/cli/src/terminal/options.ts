@@ -33,6 +33,12 @@ export function repeated<T>(parse: (text: string) => T) {
   return (text: string, earlier: T[] = []): T[] => [...earlier, parse(text)];
 }
 
+/** Refuses a second value, which would otherwise silently replace the first. */
+export function single(text: string, earlier?: string): string {
+  if (earlier === undefined) return text;
+  throw new InvalidArgumentError("It can be given only once.");
+}
+
 export function dataOption(description: string): Option {
   return new Option("--data <dir>", description).makeOptionMandatory();
 }

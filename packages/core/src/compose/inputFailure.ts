@@ -16,7 +16,7 @@ const MESSAGES = {
   area_out_of_range:
     "Latitude runs from -90 to 90, and longitude from -180 to 180.",
   area_not_a_pair:
-    "The area looks like an exact position, but is not a pair like 51.5073,-0.1276 that can be rounded.",
+    "A position must be a pair like 51.5073,-0.1276, so that it can be rounded.",
 } as const;
 
 export type InputFailure = keyof typeof MESSAGES;
