@@ -53,9 +53,18 @@ test("the gate gives OpenSSL's verdicts, in order, for a batch that goes to the 
   ]);
 });
 
-test.each([0, 1, 5_000])("seals %d bytes as OpenSSL does", (length) => {
-  const inputs = [32, 12, length, length % 7].map((size) =>
-    openssl.randomBytes(size + 1).subarray(1),
-  );
-  expect(crypto.seal(...inputs)).toEqual(openssl.seal(...inputs));
-});
+test.each([0, 1, 5_000])(
+  "seals and opens %d bytes as OpenSSL does",
+  (length) => {
+    const inputs = [32, 12, length, length % 7].map((size) =>
+      openssl.randomBytes(size + 1).subarray(1),
+    );
+    const [key, nonce, plaintext, associated] = inputs;
+    const sealed = openssl.seal(...inputs);
+    const open = (bytes) => crypto.open(key, nonce, bytes, associated);
+    expect(crypto.seal(...inputs)).toEqual(sealed);
+    expect(open(sealed)).toEqual(plaintext);
+    expect(open(sealed.subarray(1))).toBeNull();
+    expect(open(sealed.map((byte, i) => (i ? byte : byte ^ 1)))).toBeNull();
+  },
+);

@@ -14,16 +14,25 @@ declare module "sodium-native" {
     nonce: Uint8Array,
     key: Uint8Array,
   ): number;
+  export function crypto_aead_chacha20poly1305_ietf_decrypt(
+    plaintext: Uint8Array,
+    unused: null,
+    sealed: Uint8Array,
+    associated: Uint8Array,
+    nonce: Uint8Array,
+    key: Uint8Array,
+  ): number;
 }
 
-// Below this, starting a worker costs more than it saves.
-const POOL_FROM = 48;
+// Below this, starting a worker costs more than it saves. A full batch from a
+// neighbour, of 32 posts, must be above it.
+const POOL_FROM = 24;
 
 const openssl = nodeStyleCrypto(library);
 
 /**
- * Node's crypto, with libsodium for the two calls made for every post: it
- * verifies in half of OpenSSL's time, and seals without a cipher object. The
+ * Node's crypto, with libsodium for the calls made for every post: it verifies
+ * in half of OpenSSL's time, and seals and opens without a cipher object. The
  * gate refuses the edge cases on which the two libraries differ.
  */
 export const crypto: CryptoPort = {
@@ -43,5 +52,21 @@ export const crypto: CryptoPort = {
       key,
     );
     return sealed;
+  },
+  open(key, nonce, sealed, associated) {
+    try {
+      const plaintext = new Uint8Array(sealed.length - TAG_BYTES);
+      sodium.crypto_aead_chacha20poly1305_ietf_decrypt(
+        plaintext,
+        null,
+        sealed,
+        associated,
+        nonce,
+        key,
+      );
+      return plaintext;
+    } catch {
+      return null;
+    }
   },
 };

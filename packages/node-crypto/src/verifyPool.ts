@@ -13,6 +13,8 @@ export interface PackedChecks {
 const HEADER_BYTES = KEY_BYTES + SIGNATURE_BYTES;
 // The main thread, which parses and stores, keeps no more than three busy.
 const WORKERS = Math.min(3, availableParallelism());
+// A smaller share costs the main thread more in messages than it saves in time.
+const SMALLEST_SHARE = 64;
 
 function pack(checks: readonly SignatureCheck[]): PackedChecks {
   const bytes = new Uint8Array(
@@ -76,7 +78,7 @@ function leastBusy(): Verifier {
 export async function verifyInPool(
   checks: readonly SignatureCheck[],
 ): Promise<boolean[]> {
-  const share = Math.ceil(checks.length / WORKERS);
+  const share = Math.max(SMALLEST_SHARE, Math.ceil(checks.length / WORKERS));
   const parts: Promise<boolean[]>[] = [];
   for (let start = 0; start < checks.length; start += share) {
     parts.push(leastBusy().verify(checks.slice(start, start + share)));
