@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
+import { setImmediate } from "node:timers/promises";
 import { describeError, Failure } from "@osf/core/failure";
 import { Exchange } from "@osf/core/nearby/exchange";
 import { say, untilStopped } from "../terminal";
@@ -13,6 +14,11 @@ import type { AddressInfo } from "node:net";
 const CONNECT_TIMEOUT_MS = 10_000;
 const MAX_NEIGHBOURS = 64;
 
+/** A timer would sleep for longer than a slice of work takes here. */
+function exchangeOf(phone: Phone): Exchange {
+  return new Exchange(phone, { pause: () => setImmediate() });
+}
+
 function postCounts(session: Session) {
   const { sent, received, rejected } = session.status();
   return { sent, received, rejected };
@@ -22,11 +28,12 @@ export async function listenUntilStopped(
   phone: Phone,
   address: Address,
 ): Promise<void> {
-  const exchange = new Exchange(phone);
+  const exchange = exchangeOf(phone);
   const sessions = new Set<Session>();
   const server = createServer(async (socket) => {
     const session = exchange.attach(socketStream(socket), {
       role: "responder",
+      waitsForPhotos: true,
     });
     sessions.add(session);
     const { failure } = await session.closed;
@@ -65,7 +72,7 @@ export async function exchangeWith(phone: Phone, address: Address) {
       { cause },
     );
   }
-  const session = new Exchange(phone).attach(socketStream(socket), {
+  const session = exchangeOf(phone).attach(socketStream(socket), {
     role: "initiator",
   });
   const done = await session.settled();

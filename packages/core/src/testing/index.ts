@@ -3,3 +3,4 @@ export * from "./handClock";
 export * from "./jpeg";
 export * from "./phones";
 export * from "./prose";
+export * from "./simulationCrypto";

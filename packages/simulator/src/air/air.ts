@@ -11,6 +11,7 @@ export interface AirOptions {
 }
 
 const RANGE_CHECK_MS = 1000;
+const RANGE_SQUARED = RANGE_METRES * RANGE_METRES;
 
 /** The space that radios share. It runs on any clock, real or virtual. */
 export class Air {
@@ -40,7 +41,7 @@ export class Air {
   inRange({ position: a }: Radio, { position: b }: Radio): boolean {
     const east = a.x - b.x;
     const north = a.y - b.y;
-    return east * east + north * north <= RANGE_METRES * RANGE_METRES;
+    return east * east + north * north <= RANGE_SQUARED;
   }
 
   around(radio: Radio): Radio[] {

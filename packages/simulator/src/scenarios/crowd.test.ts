@@ -1,4 +1,4 @@
-import { MINUTE, Scene } from "../testing";
+import { FAR_AWAY, MINUTE, Scene } from "../testing";
 
 async function room(size, seed = 1, iphones = 3) {
   const scene = new Scene({ seed });
@@ -72,4 +72,33 @@ test("a latecomer finds room in a full crowd, and its post reaches everyone", as
   const id = await scene.publish(latecomer);
   await scene.discover(latecomer);
   expect(await scene.untilHeld(id, crowd)).toBeLessThan(MINUTE);
+});
+
+test("whoever else offered a photo is dialled again when the link that was bringing it is lost", async () => {
+  const scene = new Scene({ seed: 1, reliable: true });
+  const { clock } = scene;
+  const [east, west] = [25, -25].map((x) => ({ at: { x, y: 0 } }));
+  const [reader, author, holder, ...others] = await scene.addPhones([
+    { platform: "ios", mtu: 185 },
+    ...[east, east, west, west, west],
+  ]);
+  const isLinked = ({ radio }) =>
+    [...reader.radio.connections].some(({ host }) => host === radio);
+  const id = await scene.publish(author, 1_400_000);
+  await scene.discover(author, holder);
+  await scene.untilHeld(id, [holder], 5 * MINUTE);
+  await scene.discover(reader);
+  await clock.run(20_000);
+  const pair = [author, holder];
+  expect(pair.map(isLinked)).toEqual([true, true]);
+
+  // The newcomers take the place of the one whose link is idle.
+  await scene.discover(...others);
+  await clock.run(20_000);
+  const [source, spare] = isLinked(author) ? pair : pair.reverse();
+  expect([source, spare].map(isLinked)).toEqual([true, false]);
+  source.radio.moveTo(FAR_AWAY);
+  expect(await clock.runUntil(() => isLinked(spare), MINUTE)).toBeLessThan(
+    30_000,
+  );
 });

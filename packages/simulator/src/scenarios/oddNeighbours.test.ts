@@ -51,6 +51,31 @@ test.each([
   },
 );
 
+test.each([1, 2, 3])(
+  "a lone iPhone in a pocket that is turned away keeps trying, seed %d",
+  async (seed) => {
+    const scene = new Scene({ seed });
+    const [iphone] = await scene.addPhones([
+      { platform: "ios", conditions: { foreground: false } },
+    ]);
+    const { peripheral } = scene.air.addRadio().boot();
+    let visits = 0;
+    peripheral.subscribe(async ({ type, central }) => {
+      if (type !== "subscribed") return;
+      visits++;
+      for (const frame of [hello(1), Uint8Array.of(0x83, 1)])
+        await peripheral.notify(central, frame).catch(() => {});
+    });
+    await peripheral.advertise(TOKEN);
+    await scene.discover(iphone);
+    await scene.clock.run(5 * MINUTE);
+    const before = visits;
+    await scene.clock.run(8 * MINUTE);
+    expect(visits - before).toBeGreaterThan(0);
+    expect(visits - before).toBeLessThan(6);
+  },
+);
+
 test("acceptance check 3: a post altered in transit is counted as rejected and not stored", async () => {
   const scene = new Scene({ seed: 1 });
   const [forger, reader] = await scene.addPhones([{}, {}]);

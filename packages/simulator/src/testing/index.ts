@@ -1,5 +1,11 @@
 import { publishPost } from "@osf/core/compose";
-import { Author, crypto, deliver, prose, testJpeg } from "@osf/core/testing";
+import {
+  Author,
+  deliver,
+  prose,
+  simulationCrypto,
+  testJpeg,
+} from "@osf/core/testing";
 import { World } from "../world";
 import type { AirOptions } from "../air/air";
 import type { SimulatedPhone } from "../phones/simulatedPhone";
@@ -13,7 +19,7 @@ export class Scene extends World {
   private written = 0;
 
   constructor(options: AirOptions) {
-    super(crypto, options);
+    super(simulationCrypto(), options);
   }
 
   async addPhones<const Plans extends readonly PhonePlan[]>(plans: Plans) {

@@ -20,6 +20,11 @@ export interface SessionOptions {
   photos?: boolean;
   /** A fast link takes over a photo that a slow one is fetching. */
   fast?: boolean;
+  /**
+   * Not done while a photo offered here is coming over another link. For a
+   * neighbour that leaves once it is done, and cannot be dialled again.
+   */
+  waitsForPhotos?: boolean;
 }
 
 /** `idle`: both sides have all that they can get from each other. */
@@ -60,6 +65,8 @@ export interface SessionEnd {
   reason: "closed" | "lost" | LinkFailure;
   /** Set for each `LinkFailure`. */
   failure?: Failure<LinkFailure>;
+  /** Hashes of photos offered here that another link was still fetching. */
+  awaitedPhotos?: string[];
 }
 
 /** The exchange with one neighbour over one link. */

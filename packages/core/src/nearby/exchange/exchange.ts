@@ -4,6 +4,7 @@ import { LinkSession } from "./linkSession";
 import { PhotoSources } from "./photos/photoSources";
 import { Claims } from "./records/claims";
 import { Renames } from "./renames";
+import { isWorthFetching } from "./travelRules";
 import { WorkMeter } from "./workMeter";
 import type { Phone } from "../../phone";
 import type { StoreEvents } from "../../store";
@@ -42,12 +43,18 @@ export class Exchange {
   /** Starts exchanging over the stream, and closes it when the session ends. */
   attach(
     stream: ByteStream,
-    { role, photos = true, fast = false }: SessionOptions,
+    {
+      role,
+      photos = true,
+      fast = false,
+      waitsForPhotos = false,
+    }: SessionOptions,
   ): Session {
     const session = new LinkSession(this.shared, stream, {
       role,
       photos,
       fast,
+      waitsForPhotos,
       envelopes: this.options.envelopes,
       phoneAllowsPhotos: () => this.photos,
     });
@@ -62,6 +69,18 @@ export class Exchange {
   setPhotos(allowed: boolean): void {
     this.photos = allowed;
     for (const session of this.sessions) session.applyPhotoSettings();
+  }
+
+  /** Missing, wanted, and not coming over any link. */
+  needsSourceFor(photoHash: string): boolean {
+    const { catalogue, photoSources } = this.shared;
+    return (
+      this.photos &&
+      isWorthFetching(this.phone.store, photoHash) &&
+      !photoSources.downloading.has(
+        catalogue.add({ kind: "photo", id: photoHash }).key,
+      )
+    );
   }
 
   /** Ends every session. Resolves once what had arrived is stored. */

@@ -4,8 +4,8 @@ import { createGate } from "../../records";
 import { Author, crypto, idOf } from "../../testing";
 import { keyOf } from "./catalogue";
 import { Crowd } from "./testing/crowd";
-import { RawPeer } from "./testing/rawPeer";
-import { decodeBatch, encodeBatch, MAX_INFLATED_BYTES } from "./wire/batch";
+import { encodeBatch, RawPeer } from "./testing/rawPeer";
+import { decodeBatch, MAX_INFLATED_BYTES } from "./wire/batch";
 import { decodeFrame, encodeFrame } from "./wire/messages";
 
 // FUZZ_RUNS and FUZZ_SEED make this a long run; see docs/protocol.md.

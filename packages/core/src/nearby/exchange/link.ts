@@ -19,6 +19,7 @@ export interface Shared {
 export interface Link extends Shared {
   contact: number;
   fast: boolean;
+  waitsForPhotos: boolean;
   counts: SessionCounts;
   /** Queues a small message, ahead of all bulk. */
   send(message: Message): void;

@@ -26,6 +26,7 @@ export interface LinkSessionOptions {
   role: Role;
   photos: boolean;
   fast: boolean;
+  waitsForPhotos: boolean;
   envelopes?: EnvelopeCarrier;
   phoneAllowsPhotos(): boolean;
 }
@@ -69,6 +70,7 @@ export class LinkSession implements Session {
       ...shared,
       contact: shared.phone.intake.newContact(),
       fast: options.fast,
+      waitsForPhotos: options.waitsForPhotos,
       counts: {
         sent: 0,
         received: 0,
@@ -191,11 +193,11 @@ export class LinkSession implements Session {
       // Taken first, so that a wake-up during the turn is not missed.
       const woken = this.writable.next();
       this.traffic.advance();
-      const { messages, phoneMs = 0 } = this.outbox.take(
+      const { messages, complete } = this.outbox.take(
         () => this.traffic.nextBulk(),
         () => this.isQuiet,
       );
-      if (phoneMs > 0) await this.link.meter.spent(phoneMs);
+      if (complete) await complete();
       if (this.end) return;
       const written =
         messages.length > 0 && this.channel.write(encodeFrame(messages));
@@ -250,7 +252,8 @@ export class LinkSession implements Session {
 
   private finish(end: SessionEnd): void {
     if (this.end) return;
-    this.end = end;
+    const awaitedPhotos = this.traffic.photosIn.awaited().map(({ id }) => id);
+    this.end = awaitedPhotos.length > 0 ? { ...end, awaitedPhotos } : end;
     this.traffic.stop();
     this.channel.close();
     this.ending.notify();

@@ -7,8 +7,8 @@ const MAX_QUEUED = 1_024;
 /** One frame of large messages, made only when the link has room for it. */
 export interface Bulk {
   messages: Message[];
-  /** What making it cost. */
-  phoneMs?: number;
+  /** Fills in what takes too long to make in one go. */
+  complete?(): Promise<void>;
 }
 
 function isWork({ type }: Message): boolean {

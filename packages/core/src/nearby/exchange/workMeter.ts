@@ -10,6 +10,8 @@ export const COST = {
   frame: 0.15,
   readRecord: 0.15,
   deflateByte: 0.0016,
+  /** Indexing what deflate may refer back to. */
+  dictionaryByte: 0.0004,
   inflateByte: 0.0005,
   admitRecord: 0.6,
   markPost: 0.8,
@@ -33,6 +35,14 @@ export class WorkMeter {
     const owedMs = this.owedMs;
     this.owedMs = 0;
     await this.pause(owedMs);
+  }
+
+  /** Runs work that yields the cost of each step once it has taken it. */
+  async run<T>(steps: Generator<number, T>): Promise<T> {
+    for (let step = steps.next(); ; step = steps.next()) {
+      if (step.done) return step.value;
+      await this.spent(step.value);
+    }
   }
 
   /** Runs `work` over consecutive ranges that cover 0 to `count`. */

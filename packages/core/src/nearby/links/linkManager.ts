@@ -132,7 +132,7 @@ export class LinkManager implements LinkOwner {
     this.around.onChange();
   }
 
-  onSessionEnd(link: Link, { reason }: SessionEnd): void {
+  onSessionEnd(link: Link, { reason, awaitedPhotos }: SessionEnd): void {
     const neighbour = link.neighbour!;
     this.counting.delete(link);
     this.counted = addCounts(this.counted, link);
@@ -140,7 +140,19 @@ export class LinkManager implements LinkOwner {
     if (reason === "peer_too_new") neighbour.incompatible = true;
     if (reason === "peer_misbehaved" || reason === "exchange_failed")
       neighbour.restsUntil = this.around.clock.uptime() + MISBEHAVER_RESTS_MS;
+    neighbour.awaitedPhotos = awaitedPhotos;
+    this.recallPhotoHolders();
     this.around.onChange();
+  }
+
+  /** A photo's link has gone, so whoever else offered it is not finished with. */
+  private recallPhotoHolders(): void {
+    for (const { visit, awaitedPhotos } of this.neighbours.all)
+      if (
+        visit &&
+        awaitedPhotos?.some((id) => this.exchange.needsSourceFor(id))
+      )
+        visit.finished = false;
   }
 
   /** Ends the link that this one replaces, or else says why it cannot stay. */

@@ -21,6 +21,8 @@ export interface Neighbour extends Candidate {
   failures: number;
   restsUntil: number;
   wantedSince?: number;
+  /** Photos that it offered, and that another link was fetching when it left. */
+  awaitedPhotos?: string[];
 }
 
 /** Several background scans, so that one that misses it changes nothing. */
@@ -49,7 +51,7 @@ export class Neighbours {
     );
   }
 
-  sighted(address: string, token: string | undefined): void {
+  sighted(address: string, token: string | undefined): Neighbour {
     const atAddress = this.all.find(
       ({ sighting }) => sighting?.address === address,
     );
@@ -59,6 +61,7 @@ export class Neighbours {
     seen.sighting = { address, at: seen.seenAt };
     // The scan response that holds the token does not come with every advert.
     seen.advertisedToken = token ?? seen.advertisedToken;
+    return seen;
   }
 
   /** The neighbour with this token. `presumed` is who we took it for. */

@@ -1,12 +1,15 @@
 import { concatBytes } from "../../../bytes";
 import { PHOTO_LIMITS } from "../../../photos/attachable";
 import { demand } from "../violation";
+import type { Cancel } from "../../../ports";
 import type { PhotoOutcome } from "../../../store";
 import type { Item } from "../catalogue";
 import type { Link } from "../link";
 
 // With the sender's window, bounds what a crash makes a slow link send again.
 const SAVE_BYTES = 8_000;
+// On a fast link, saving every few kilobytes would cost more than it can spare.
+const SAVES_APART_MS = 100;
 const ACK_BYTES = 4_096;
 const SMALLEST_CHUNK = 1_024;
 
@@ -21,6 +24,7 @@ export class Download {
   private acknowledged: number;
   private unsaved: Uint8Array[] = [];
   private saving = false;
+  private cancelRest?: Cancel;
   private outcome?: DownloadOutcome;
 
   constructor(
@@ -48,6 +52,7 @@ export class Download {
     const stored = this.link.phone.store.photos.progress(this.item.id);
     if (this.startOffset > 0 && stored?.total !== total) this.stop("otherSize");
     this.total = total;
+    if (!this.outcome) this.rest();
   }
 
   onChunk(bytes: Uint8Array): void {
@@ -82,7 +87,17 @@ export class Download {
   private get isSaveDue(): boolean {
     const waiting = this.received - this.saved;
     const ending = this.outcome !== undefined || this.received === this.total;
-    return waiting >= (ending ? 1 : SAVE_BYTES);
+    return ending ? waiting > 0 : waiting >= SAVE_BYTES && !this.cancelRest;
+  }
+
+  private rest(): void {
+    this.cancelRest ??= this.link.phone.ports.clock.after(
+      SAVES_APART_MS,
+      () => {
+        this.cancelRest = undefined;
+        this.proceed();
+      },
+    );
   }
 
   private proceed(): void {
@@ -98,6 +113,7 @@ export class Download {
       // So that `onEnd` never runs inside a call to `stop`.
       await Promise.resolve();
       while (this.isSaveDue) {
+        this.rest();
         const bytes = concatBytes(...this.unsaved.splice(0));
         const outcome = await phone.store.photos.receiveChunk(
           { hash: this.item.id, total: this.total!, offset: this.saved, bytes },
@@ -113,7 +129,10 @@ export class Download {
       throw error;
     } finally {
       this.saving = false;
-      if (this.outcome) this.onEnd(this.outcome);
+      if (this.outcome) {
+        this.cancelRest?.();
+        this.onEnd(this.outcome);
+      }
     }
   }
 }

@@ -14,6 +14,8 @@ const TOLERATED_FORGERIES = 3;
 /** Under this rate, a source gives way to another that has the photo. */
 const SLOWEST_BYTES_PER_MS = 1;
 const FIRST_PATIENCE_MS = 15_000;
+/** A link that waits for a photo takes a turn at it, or it would seem stalled. */
+const LONGEST_WAIT_MS = 10_000;
 
 /** Chooses which of a neighbour's photos to fetch, one at a time. */
 export class PhotoReceiver implements PhotoSource {
@@ -32,6 +34,7 @@ export class PhotoReceiver implements PhotoSource {
   private forgeries = 0;
   private patienceMs = FIRST_PATIENCE_MS;
   private cancelPaceCheck?: Cancel;
+  private cancelWait?: Cancel;
 
   constructor(
     private readonly link: Link,
@@ -43,12 +46,20 @@ export class PhotoReceiver implements PhotoSource {
   }
 
   get isQuiet(): boolean {
-    return !this.download;
+    return !this.download && !this.isWaiting;
   }
 
   get bytesWaiting(): number {
     const fetched = this.download?.received ?? 0;
     return this.isAllowed() ? Math.max(0, this.offeredBytes - fetched) : 0;
+  }
+
+  /** Offered here, and coming over another link. */
+  awaited(): Item[] {
+    const { catalogue, photoSources } = this.link;
+    return [...photoSources.downloading]
+      .filter(([key, source]) => source !== this && this.offers.has(key))
+      .flatMap(([key]) => catalogue.photo(key) ?? []);
   }
 
   onOffer({ key, total }: Message<"photoOffer">): void {
@@ -91,11 +102,38 @@ export class PhotoReceiver implements PhotoSource {
 
   /** Also stops the download once photos are no longer allowed. */
   advance(): void {
+    this.startNext();
+    if (this.isWaiting) return this.takeTurnLater();
+    if (!this.cancelWait) return;
+    this.cancelWait();
+    this.cancelWait = undefined;
+    this.link.wake();
+  }
+
+  private get isWaiting(): boolean {
+    return (
+      this.link.waitsForPhotos &&
+      !this.download &&
+      this.isAllowed() &&
+      this.awaited().length > 0
+    );
+  }
+
+  private takeTurnLater(): void {
+    const { phone, photoSources } = this.link;
+    this.cancelWait ??= phone.ports.clock.after(LONGEST_WAIT_MS, () => {
+      this.cancelWait = undefined;
+      photoSources.takeOver(this, () => true);
+      this.link.wake();
+    });
+  }
+
+  private startNext(): void {
     if (!this.isAllowed()) return this.download?.stop();
     if (this.download) return;
     const { phone, photoSources } = this.link;
     const item = this.choose();
-    if (!item && this.fast) photoSources.takeOverFromSlow(this);
+    if (!item && this.fast) photoSources.takeOver(this, ({ fast }) => !fast);
     if (!item) return;
     const stored = phone.store.photos.progress(item.id)?.received ?? 0;
     photoSources.downloading.set(item.key, this);

@@ -17,15 +17,19 @@ export class PhotoSources {
     return [...this.all].some((source) => source.isReadyFor(key));
   }
 
-  /** For a fast source with nothing else to fetch. */
-  takeOverFromSlow(taker: PhotoSource): void {
+  /** For a source with nothing else to fetch. */
+  takeOver(taker: PhotoSource, yields: (source: PhotoSource) => boolean): void {
     for (const [key, source] of this.downloading)
-      if (!source.fast && taker.isReadyFor(key)) return source.giveWay();
+      if (yields(source) && taker.isReadyFor(key)) return source.giveWay();
   }
 
-  /** The others, fast ones first, get the first chance at what `from` lets go. */
+  /**
+   * The others get the first chance at what `from` lets go: fast ones first,
+   * and then whichever had its turn longest ago.
+   */
   release(key: string, from: PhotoSource): void {
     this.downloading.delete(key);
+    if (this.all.delete(from)) this.all.add(from);
     const others = [...this.all]
       .filter((source) => source !== from)
       .sort((a, b) => +b.fast - +a.fast);

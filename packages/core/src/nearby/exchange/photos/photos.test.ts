@@ -58,6 +58,22 @@ describe("photos", () => {
     );
   });
 
+  test("on a fast link, a photo is saved in a few writes, and a pause saves what has come", async () => {
+    const large = await a.publishPhoto(1_500_000);
+    const saves = jest.spyOn(b.store.photos, "receiveChunk");
+    await crowd.meet(a, b, WIFI);
+    expect(has(b, large)).toBe(true);
+    expect(saves.mock.calls.length).toBeLessThan(15);
+
+    const { sessions, pair } = crowd.link(a, c, WIFI);
+    await crowd.runUntil(() => pair.bytesCarried() > 50_000);
+    pair.ends[0].write = () => new Promise(() => {});
+    await crowd.run(500);
+    expect(
+      sessions[1].status().bytesIn - fetched(c) - fetched(c, large),
+    ).toBeLessThan(10_000);
+  });
+
   test("opening a post moves its photo to the front", async () => {
     await crowd.run(5_000);
     const newer = await a.publishPhoto(SIZE);
@@ -116,6 +132,39 @@ describe("photos", () => {
     expect(fast.sessions[1].status().photosReceived).toBe(1);
     expect(slow.pair.bytesCarried()).toBeLessThan(SIZE / 4);
   });
+
+  test("a link that waits for photos is not done while its photo is coming over another", async () => {
+    await crowd.meet(a, c);
+    const first = crowd.link(a, b);
+    await crowd.runUntil(() => fetched(b) > 20_000);
+    const { sessions } = crowd.link(c, b, {
+      ...BLUETOOTH,
+      waitsForPhotos: true,
+    });
+    crowd.clock.after(3_000, first.pair.cut);
+    expect(await crowd.finish(sessions[0].settled())).toBe(true);
+    expect(has(b)).toBe(true);
+  });
+
+  test.each([2_000, 20_000])(
+    "links of %d B/s that wait for one photo all end as done, and fetch it about once",
+    async (bytesPerSecond) => {
+      const holders = [a, c, ...(await crowd.members(3))];
+      for (const holder of holders.slice(1)) await crowd.meet(a, holder, WIFI);
+      const meetings = holders.map((holder) =>
+        crowd.link(holder, b, { bytesPerSecond, waitsForPhotos: true }),
+      );
+      const done = meetings.map(({ sessions }) =>
+        sessions[0].settled().then((settled) => settled && has(b)),
+      );
+      expect(await crowd.finish(Promise.all(done))).not.toContain(false);
+      expect(
+        meetings.reduce((sum, { pair }) => sum + pair.bytesCarried(), 0),
+      ).toBeLessThan(SIZE * 2);
+      await crowd.settle(...meetings);
+      expect(crowd.pendingTimers).toBe(0);
+    },
+  );
 
   test("turned off on one link, a photo carries on over the other", async () => {
     const first = crowd.link(a, b);

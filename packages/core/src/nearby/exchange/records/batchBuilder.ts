@@ -7,7 +7,7 @@ import type { Store } from "../../../store";
 import type { Item } from "../catalogue";
 import type { Carried } from "../wire/batch";
 
-// Deflates well, yet holds the thread and a Bluetooth link only briefly.
+// Deflates well, yet holds a Bluetooth link only briefly.
 const BATCH_BYTES = 20_000;
 const MAX_REMEMBERED = 32_768;
 
@@ -22,7 +22,7 @@ export class BatchBuilder {
   constructor(private readonly store: Store) {}
 
   /** Takes from the front of `items`. One that cannot be sent is passed over. */
-  take(items: Item[]): { batch: Carried[]; bytes: number } {
+  take(items: Item[]): Carried[] {
     const batch: Carried[] = [];
     let bytes = 0;
     while (items[0] && bytes < BATCH_BYTES) {
@@ -38,7 +38,7 @@ export class BatchBuilder {
       bytes += sizeOf(group);
       items.shift();
     }
-    return { batch, bytes };
+    return batch;
   }
 
   private remember(id: string): void {

@@ -2,8 +2,11 @@ import { COST } from "../workMeter";
 import type { PostEntry } from "../../../store";
 import type { Link } from "../link";
 
-const MOST_UNSAVED = 2_048;
+/** A crash forgets at most this much of the count of others' posts. */
+const LONGEST_UNSAVED_MS = 30_000;
 const SAVED_TOGETHER = 12;
+/** Posts in slots this close cost about as much to save as one does. */
+const NEAR_SLOTS = 128;
 
 /**
  * Records that posts have been passed on. A backlog is sent in order of age, so
@@ -11,6 +14,7 @@ const SAVED_TOGETHER = 12;
  */
 export class PassTally {
   private readonly unsaved: Readonly<PostEntry>[] = [];
+  private dueAt = 0;
 
   constructor(private readonly link: Link) {}
 
@@ -18,11 +22,13 @@ export class PassTally {
     const { counts, phone } = this.link;
     const { posts } = phone.store;
     const entries = ids.flatMap((id) => posts.held(id) ?? []);
+    const now = phone.ports.clock.uptime();
     counts.sent += ids.length;
+    if (this.unsaved.length === 0) this.dueAt = now + LONGEST_UNSAVED_MS;
     this.unsaved.push(...entries);
     // An author is watching for this.
     const anyOwn = entries.some((entry) => posts.isOwn(entry));
-    if (anyOwn || this.unsaved.length >= MOST_UNSAVED) this.save();
+    if (anyOwn || now >= this.dueAt) this.save();
   }
 
   save(): void {
@@ -32,13 +38,19 @@ export class PassTally {
 
   private async write(entries: Readonly<PostEntry>[]): Promise<void> {
     const { meter, phone } = this.link;
-    const ids = entries.sort((a, b) => a.slot - b.slot).map(({ id }) => id);
-    while (ids.length > 0) {
-      const some = ids.splice(0, SAVED_TOGETHER);
+    const runs: string[][] = [];
+    await meter.each(entries, COST.visit, ({ id, slot }) =>
+      (runs[Math.floor(slot / NEAR_SLOTS)] ??= []).push(id),
+    );
+    const waiting = runs.filter(Boolean);
+    while (waiting.length > 0) {
+      const some: string[] = [];
+      while (waiting.length > 0 && some.length < SAVED_TOGETHER)
+        some.push(...waiting.pop()!);
       await phone.store.posts.mark(some, ({ passedTo }) => ({
         passedTo: passedTo + 1,
       }));
-      await meter.spent(some.length * COST.markPost);
+      await meter.spent(Math.min(some.length, SAVED_TOGETHER) * COST.markPost);
     }
   }
 }

@@ -1,6 +1,6 @@
 import { mayTravel } from "../travelRules";
 import { demand } from "../violation";
-import { encodeBatch } from "../wire/batch";
+import { batchEncoding } from "../wire/batch";
 import { inMask, MAX_KEYS } from "../wire/messages";
 import { COST } from "../workMeter";
 import { BatchBuilder } from "./batchBuilder";
@@ -16,6 +16,8 @@ import type { Message } from "../wire/messages";
 
 // Enough to keep a link full. Urgent lanes may open more.
 const USUAL_OPEN_PAGES = 3;
+/** Bluetooth cannot carry a whole page this soon. */
+const FAST_PAGE_MS = 250;
 const FEWEST_KEYS = 4;
 const FIRST_KEYS = 16;
 const QUICK_PAGE_MS = 2_000;
@@ -30,6 +32,8 @@ interface Page {
   offeredAt: number;
   /** What is still to be sent. Undefined until the neighbour has pulled. */
   unsent?: Item[];
+  /** As many were pulled as a page can hold. */
+  isFull?: boolean;
   /** Pulled, and not yet confirmed as stored. */
   uncounted: Set<Item>;
 }
@@ -45,6 +49,7 @@ export class RecordSender {
   private readonly mentioned = new Set<string>();
   private pageCount = 0;
   private pageSize = FIRST_KEYS;
+  private mostOpen = USUAL_OPEN_PAGES;
 
   constructor(private readonly link: Link) {
     this.tally = new PassTally(link);
@@ -102,8 +107,7 @@ export class RecordSender {
     const { clock } = this.link.phone.ports;
     for (let lane; (lane = this.queue.first());) {
       const urgent = rankOf(lane) <= rankOf("own");
-      if (this.pages.size >= (urgent ? MAX_OPEN_PAGES : USUAL_OPEN_PAGES))
-        return;
+      if (this.pages.size >= (urgent ? MAX_OPEN_PAGES : this.mostOpen)) return;
       const items = this.takeItems(lane);
       if (items.length === 0) return this.pauseBriefly();
       const number = this.pageCount++;
@@ -126,16 +130,20 @@ export class RecordSender {
         (a, b) => rankOf(a.lane) - rankOf(b.lane) || a.number - b.number,
       )[0];
     if (!page) return undefined;
-    const { batch, bytes } = this.builder.take(page.unsent!);
+    const batch = this.builder.take(page.unsent!);
     const last = page.unsent!.length === 0;
     this.unconfirmed.push({ page, last });
-    const encoded = encodeBatch(batch);
-    return {
-      messages: [
-        { type: "batch", page: page.number, last: +last, bytes: encoded },
-      ],
-      phoneMs: batch.length * COST.readRecord + bytes * COST.deflateByte,
+    const message = {
+      type: "batch" as const,
+      page: page.number,
+      last: +last,
+      bytes: new Uint8Array(0) as Uint8Array,
     };
+    const complete = async () => {
+      await this.link.meter.spent(batch.length * COST.readRecord);
+      message.bytes = await this.link.meter.run(batchEncoding(batch));
+    };
+    return { messages: [message], complete };
   }
 
   onPull({ page: number, mask }: Message<"pull">): void {
@@ -143,6 +151,7 @@ export class RecordSender {
     demand(page && !page.unsent, "a pull for nothing that was offered");
     page.unsent = inMask(page.items, mask);
     page.uncounted = new Set(page.unsent);
+    page.isFull = page.unsent.length === MAX_KEYS;
     if (page.unsent.length === 0) this.pages.delete(number);
     if (page.lane === "guess" && page.unsent.length < page.items.length / 4)
       this.queue.lane("guess").replace([]);
@@ -159,7 +168,9 @@ export class RecordSender {
     this.tally.add(postIds);
     if (!last) return;
     this.pages.delete(page.number);
-    this.fitPagesTo(phone.ports.clock.uptime() - page.offeredAt);
+    const tookMs = phone.ports.clock.uptime() - page.offeredAt;
+    this.fitPagesTo(tookMs);
+    this.fitWindowTo(tookMs, page);
   }
 
   onAgain({ keys }: Message<"again">): void {
@@ -190,5 +201,12 @@ export class RecordSender {
       this.pageSize = Math.min(MAX_KEYS, this.pageSize * 2);
     if (tookMs > SLOW_PAGE_MS)
       this.pageSize = Math.max(FEWEST_KEYS, this.pageSize / 2);
+  }
+
+  /** On a fast link, more pages keep both sides and the verifiers busy at once. */
+  private fitWindowTo(tookMs: number, { isFull }: Page): void {
+    if (tookMs > 2 * FAST_PAGE_MS) this.mostOpen = USUAL_OPEN_PAGES;
+    else if (isFull && tookMs < FAST_PAGE_MS)
+      this.mostOpen = Math.min(MAX_UNCONFIRMED_BATCHES, this.mostOpen + 1);
   }
 }

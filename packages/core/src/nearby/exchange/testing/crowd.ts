@@ -1,21 +1,15 @@
-import {
-  createCipheriv,
-  createPrivateKey,
-  createPublicKey,
-  sign,
-  verify,
-} from "node:crypto";
+import { createCipheriv } from "node:crypto";
 import { createClock } from "@sinonjs/fake-timers";
 import { toUtf8 } from "../../../bytes";
 import { openPhone } from "../../../phone";
 import { memoryStorage, sleep } from "../../../ports";
-import { crypto, testJpeg } from "../../../testing";
+import { crypto, simulationCrypto, testJpeg } from "../../../testing";
 import { Exchange } from "../exchange";
 import { streamPair } from "./streamPair";
 import type { Phone, PhoneOptions, PhonePorts } from "../../../phone";
 import type { ClockPort, CryptoPort } from "../../../ports";
 import type { PostBody } from "../../../records";
-import type { ExchangeOptions, Session } from "../api";
+import type { ExchangeOptions, Session, SessionOptions } from "../api";
 import type { StreamPair, StreamPairOptions } from "./streamPair";
 
 export const BLUETOOTH = { bytesPerSecond: 20_000, roundTripMs: 90 };
@@ -25,32 +19,10 @@ export const START_DATE = Date.UTC(2027, 0, 6);
 function repeatableCrypto(seed: number): CryptoPort {
   const key = crypto.sha256(toUtf8(String(seed)));
   const noise = createCipheriv("aes-256-ctr", key, new Uint8Array(16));
-  // Many phones check the same signatures, and the verdict cannot differ.
-  const verdicts = new Map<string, boolean>();
   return {
-    ...crypto,
+    ...simulationCrypto(),
     randomBytes: (length) => new Uint8Array(noise.update(Buffer.alloc(length))),
-    ed25519Sign: async (secret, message) => signNow(secret, message),
-    ed25519Verify: async (checks) =>
-      checks.map(({ publicKey, message, signature }) => {
-        const all = Buffer.concat([publicKey, signature, message]);
-        const name = all.toString("latin1");
-        if (!verdicts.has(name)) {
-          const x = Buffer.from(publicKey).toString("base64url");
-          const jwk = { kty: "OKP", crv: "Ed25519", x };
-          const author = createPublicKey({ key: jwk, format: "jwk" });
-          verdicts.set(name, verify(null, message, author, signature));
-        }
-        return verdicts.get(name)!;
-      }),
   };
-}
-
-function signNow(secret: Uint8Array, message: Uint8Array): Uint8Array {
-  const d = Buffer.from(secret).toString("base64url");
-  const jwk = { kty: "OKP", crv: "Ed25519", d, x: "" };
-  const key = createPrivateKey({ key: jwk, format: "jwk" });
-  return new Uint8Array(sign(null, message, key));
 }
 
 export interface MemberOptions extends PhoneOptions, ExchangeOptions {
@@ -163,18 +135,12 @@ export class Crowd {
   link(
     a: Member,
     b: Member,
-    options: StreamPairOptions & { fast?: boolean } = BLUETOOTH,
+    options: StreamPairOptions & Omit<SessionOptions, "role"> = BLUETOOTH,
   ): Meeting {
     const pair = streamPair(this.clock, options);
     const sessions: Meeting["sessions"] = [
-      a.exchange.attach(pair.ends[0], {
-        role: "initiator",
-        fast: options.fast,
-      }),
-      b.exchange.attach(pair.ends[1], {
-        role: "responder",
-        fast: options.fast,
-      }),
+      a.exchange.attach(pair.ends[0], { ...options, role: "initiator" }),
+      b.exchange.attach(pair.ends[1], { ...options, role: "responder" }),
     ];
     return { sessions, pair };
   }

@@ -1,5 +1,5 @@
 import { keyOf } from "../catalogue";
-import { encodeBatch } from "../wire/batch";
+import { batchEncoding } from "../wire/batch";
 import { Channel } from "../wire/channel";
 import { decodeFrame, encodeFrame } from "../wire/messages";
 import { streamPair } from "./streamPair";
@@ -7,6 +7,13 @@ import type { Session } from "../api";
 import type { Crowd, Member } from "./crowd";
 import type { Carried } from "../wire/batch";
 import type { Message, MessageType } from "../wire/messages";
+
+export function encodeBatch(batch: readonly Carried[]): Uint8Array {
+  const steps = batchEncoding(batch);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
 
 /** A neighbour that completes the handshake and then says whatever it is told to. */
 export class RawPeer {

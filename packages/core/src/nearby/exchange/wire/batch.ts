@@ -2,6 +2,7 @@ import { deflateSync, Inflate } from "fflate";
 import { toUtf8 } from "../../../bytes";
 import { SIGNATURE_BYTES } from "../../../ports";
 import { demand } from "../violation";
+import { COST } from "../workMeter";
 import { FieldReader, FieldWriter } from "./fields";
 import { MAX_KEYS } from "./messages";
 import type { SignedRecord } from "../../../records";
@@ -19,8 +20,12 @@ export interface Carried {
   post?: { hops: number; fromGlobal: boolean };
 }
 
-// Deflate expands at most 1,032 times, so a bomb is caught within 270 KB.
-const INFLATE_STEP = 256;
+/** Deflated in one go, in about 20 ms of a phone's thread. */
+const PIECE_BYTES = 10_240;
+// Higher levels save a byte a post, and take four times as long on crafted text.
+const LEVEL = 3;
+// Deflate expands at most 1,032 times, so a bomb is caught within 530 KB.
+const INFLATE_STEP = 512;
 
 const HOPS = 0x0f;
 const IS_POST = 0x10;
@@ -36,7 +41,10 @@ const DICTIONARY = toUtf8(
     '"photoHash":null,"roomId":null,"source":null,"text":""}\n',
 );
 
-export function encodeBatch(batch: readonly Carried[]): Uint8Array {
+/** Yields the cost of each piece, so that other work can go between. */
+export function* batchEncoding(
+  batch: readonly Carried[],
+): Generator<number, Uint8Array> {
   const writer = new FieldWriter();
   const lines = new FieldWriter();
   writer.uint(batch.length);
@@ -51,8 +59,27 @@ export function encodeBatch(batch: readonly Carried[]): Uint8Array {
   }
   const text = lines.finish();
   writer.uint(text.length);
-  writer.raw(deflate(text));
+  for (const { piece, dictionary, last } of piecesOf(text)) {
+    const deflated = deflate(piece, dictionary);
+    if (last) writer.raw(deflated);
+    else writer.bytes(deflated);
+    yield (
+      piece.length * COST.deflateByte + dictionary.length * COST.dictionaryByte
+    );
+  }
   return writer.finish();
+}
+
+/** Views of the text. Each piece is the dictionary of the next. */
+function piecesOf(text: Uint8Array) {
+  const count = Math.max(1, Math.ceil(text.length / PIECE_BYTES));
+  const piece = (i: number) =>
+    text.subarray(i * PIECE_BYTES, (i + 1) * PIECE_BYTES);
+  return Array.from({ length: count }, (_, i) => ({
+    piece: piece(i),
+    dictionary: i === 0 ? DICTIONARY : piece(i - 1),
+    last: i === count - 1,
+  }));
 }
 
 /** Each further block could make the reader build new tables, for no output. */
@@ -60,19 +87,21 @@ function isOneBlock(deflated: Uint8Array): boolean {
   return ((deflated[0] ?? 0) & 1) === 1;
 }
 
-function deflate(text: Uint8Array): Uint8Array {
-  const deflated = deflateSync(text, { dictionary: DICTIONARY, mem: 2 });
-  return isOneBlock(deflated) ? deflated : deflateSync(text, { level: 0 });
+function deflate(piece: Uint8Array, dictionary: Uint8Array): Uint8Array {
+  const deflated = deflateSync(piece, { dictionary, level: LEVEL, mem: 2 });
+  return isOneBlock(deflated) ? deflated : deflateSync(piece, { level: 0 });
 }
 
-function inflate(deflated: Uint8Array, length: number): Uint8Array {
-  demand(length <= MAX_INFLATED_BYTES, "a batch that is too large");
+function inflateInto(
+  piece: Uint8Array,
+  deflated: Uint8Array,
+  dictionary: Uint8Array,
+): void {
   demand(isOneBlock(deflated), "a batch in several deflate blocks");
-  const text = new Uint8Array(length);
   let filled = 0;
-  const inflater = new Inflate({ dictionary: DICTIONARY }, (part) => {
+  const inflater = new Inflate({ dictionary }, (part) => {
     // Throws past the stated length.
-    text.set(part, filled);
+    piece.set(part, filled);
     filled += part.length;
   });
   try {
@@ -83,8 +112,10 @@ function inflate(deflated: Uint8Array, length: number): Uint8Array {
   } catch {
     filled = -1;
   }
-  demand(filled === length, "a batch that does not inflate to its length");
-  return text;
+  demand(
+    filled === piece.length,
+    "a batch that does not inflate to its length",
+  );
 }
 
 export function decodeBatch(bytes: Uint8Array): Carried[] {
@@ -101,7 +132,12 @@ export function decodeBatch(bytes: Uint8Array): Carried[] {
     };
   });
   const length = reader.uint();
-  const text = inflate(reader.raw(reader.left), length);
+  demand(length <= MAX_INFLATED_BYTES, "a batch that is too large");
+  const text = new Uint8Array(length);
+  for (const { piece, dictionary, last } of piecesOf(text)) {
+    const deflated = last ? reader.raw(reader.left) : reader.bytes();
+    inflateInto(piece, deflated, dictionary);
+  }
 
   let start = 0;
   const batch = heads.map(({ marks, ageSeconds, signature }): Carried => {

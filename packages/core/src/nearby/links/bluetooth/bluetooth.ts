@@ -142,7 +142,10 @@ export class Bluetooth {
   }
 
   private links(): Link[] {
-    return this.neighbours.all.flatMap(({ links }) => links.ble ?? []);
+    const open: Link[] = [];
+    for (const { links } of this.neighbours.all)
+      if (links.ble) open.push(links.ble);
+    return open;
   }
 
   private listen(): Cancel {
@@ -161,7 +164,10 @@ export class Bluetooth {
     if (event.type !== "sighted") return;
     const token = event.advert ? tokenIn(event.advert) : undefined;
     if (token === this.running?.token) return;
-    this.neighbours.sighted(event.address, token);
+    const { incompatible } = this.neighbours.sighted(event.address, token);
+    // With no link, only another sighting can wake a pocketed iPhone to dial.
+    if (!incompatible && this.links().length === 0)
+      this.scanner.forgetSightings();
     this.around.onChange();
     this.reviewSoon();
   }
