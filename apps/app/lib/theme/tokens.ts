@@ -73,7 +73,7 @@ export const size = {
   form: 520,
 };
 
-export const fonts = {
+const fonts = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",
