@@ -26,10 +26,10 @@ export interface Connection {
   introduction: { id: string; record: RecordJson } | null;
   /** The position of the next message. */
   length: number;
-  /** The position of the first message, once the thread has been cleared. */
-  start?: number;
-  /** The room that the messages take, once there are any. */
-  bytes?: number;
+  /** The position of the first message. Clearing the thread moves it. */
+  start: number;
+  /** The room that the messages take. */
+  bytes: number;
   unread: number;
   /** The positions of sent messages that are not yet acknowledged. */
   waiting: number[];
@@ -44,7 +44,7 @@ export interface StoredMessage {
   sentAt: number;
 }
 
-export function isFull({ bytes = 0 }: Connection): boolean {
+export function isFull({ bytes }: Connection): boolean {
   return bytes >= MAX_THREAD_BYTES;
 }
 
@@ -94,10 +94,7 @@ export class AddressBook {
     return this.messages.get(`${threadId}/${position}`);
   }
 
-  hasReceived(
-    { threadId, start = 0, length }: Connection,
-    id: string,
-  ): boolean {
+  hasReceived({ threadId, start, length }: Connection, id: string): boolean {
     const position = this.vault.getJson<number>(`received/${threadId}/${id}`);
     // A crash can leave the note without its message.
     return (
@@ -108,7 +105,7 @@ export class AddressBook {
   }
 
   async append(connection: Connection, message: StoredMessage): Promise<void> {
-    const { threadId, length, bytes = 0, unread, waiting } = connection;
+    const { threadId, length, bytes, unread, waiting } = connection;
     const incoming = message.direction === "in";
     if (incoming) {
       const note = jsonWrite(`received/${threadId}/${message.id}`, length);
@@ -126,7 +123,7 @@ export class AddressBook {
 
   /** The notes of what was received stay, so that a replay brings nothing back. */
   async clear(connection: Connection): Promise<void> {
-    const { threadId, start = 0, length } = connection;
+    const { threadId, start, length } = connection;
     // The messages go first, so that a crash leaves something to clear again.
     await this.messages.change(
       Array.from({ length: length - start }, (_, i) => [

@@ -126,7 +126,7 @@ export class Connections {
     const { book } = this.mailroom;
     const connection = book.thread(threadId);
     if (!connection) return [];
-    const { start = 0, length, waiting } = connection;
+    const { start, length, waiting } = connection;
     const messages: Message[] = [];
     for (let at = Math.max(start, length - count); at < length; at++) {
       const message = book.message(threadId, at);
@@ -273,7 +273,7 @@ export class Connections {
       fingerprint: fingerprintOf(this.phone.ports.crypto, peerKey),
       state,
       updatedAt,
-      messages: connection.length - (connection.start ?? 0),
+      messages: connection.length - connection.start,
       full: isFull(connection),
       unread,
       undelivered: connection.waiting.length,

@@ -58,6 +58,8 @@ export class Mailroom {
       updatedAt: "",
       introduction: null,
       length: 0,
+      start: 0,
+      bytes: 0,
       unread: 0,
       waiting: [],
     };
