@@ -119,6 +119,23 @@ describe("the rate limit", () => {
     expect(statuses).toEqual([200, 200, 429]);
   });
 
+  test("counts a socket's handshake with its address's requests", async () => {
+    let now = 0;
+    const server = await servers.start({ rateLimit: 4, now: () => now });
+    const { token, socket } = await servers.member(server);
+    await servers.socket(server.url, token);
+    await expect(servers.socket(server.url, token)).rejects.toThrow(
+      "websocket error",
+    );
+    expect(await server.status("GET /socket.io/?EIO=4&transport=polling")).toBe(
+      403,
+    );
+    expect(await server.status("GET /health")).toBe(429);
+    expect(socket.connected).toBe(true);
+    now += 60_000;
+    await servers.socket(server.url, token);
+  });
+
   test("is off at 0", async () => {
     const server = await servers.start({ rateLimit: 0 });
     expect((await server.call("GET /health")).json).toEqual({ status: "ok" });

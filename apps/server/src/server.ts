@@ -1,9 +1,9 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import { describeError, Failure } from "@osf/core/failure";
 import { createGate, publicKeySchema } from "@osf/core/records";
 import { crypto } from "@osf/node-crypto";
 import { createApp } from "./api/app";
+import { httpServerFor } from "./api/httpServer";
 import { openDatabase } from "./db/database";
 import { removeExpiredChallenges } from "./db/repositories/accounts";
 import { removeExpiredEnvelopes } from "./db/repositories/envelopes";
@@ -110,9 +110,7 @@ export async function startServer(
   };
 
   const relay = new Relay(context, pool);
-  // The longest photo takes minutes on the slowest link that phones wait for.
-  const http = createServer(
-    { requestTimeout: 7 * MINUTE_MS },
+  const http = httpServerFor(
     createApp(context, (tokenHashes) => relay.hangUp(tokenHashes)),
   );
   relay.io.attach(http);

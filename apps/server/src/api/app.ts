@@ -1,8 +1,7 @@
 import cors from "cors";
 import express from "express";
-import { rateLimit } from "express-rate-limit";
 import { contentSecurityPolicy, noSniff } from "helmet";
-import { MINUTE_MS } from "../hitCounter";
+import { limitByAddress } from "../rateLimit";
 import { addAccountRoutes } from "./accounts";
 import { answerErrors, refusal } from "./errors";
 import { addMediaRoutes } from "./media";
@@ -11,40 +10,11 @@ import { addSafetyRoutes } from "./safety";
 import type { Context } from "../context";
 import type { Express } from "express";
 
-function limitByAddress({ hits, now, rateLimit: limit }: Context) {
-  const untilNextMinute = () => MINUTE_MS - (now() % MINUTE_MS);
-  return rateLimit({
-    limit,
-    legacyHeaders: false,
-    // Its warnings would put addresses in the log.
-    validate: false,
-    store: {
-      increment: async (key) => ({
-        totalHits: await hits.hit(key),
-        resetTime: undefined,
-      }),
-      decrement() {},
-      resetKey() {},
-    },
-    handler(_request, response, next) {
-      const seconds = Math.ceil(untilNextMinute() / 1_000);
-      response.set("Retry-After", String(seconds));
-      next(
-        refusal(
-          "rate_limited",
-          `More than ${limit} requests in a minute. Try again in ${seconds} s.`,
-        ),
-      );
-    },
-  });
-}
-
 export function createApp(
   context: Context,
   hangUp: (tokenHashes: string[]) => void,
 ): Express {
   const app = express();
-  app.set("trust proxy", context.trustProxy);
   app.disable("etag").disable("x-powered-by");
   app.use(
     // Nothing here is a page, whatever bytes an uploaded photo holds.

@@ -62,6 +62,23 @@ test.each([
   expect(await server.status(`GET /media/${hash}`)).toBe(status);
 });
 
+test("a repost carried in the same batch as its original does not own the photo", async () => {
+  const server = await servers.start();
+  const { bytes, hash } = testJpeg();
+  const [repost, original] = ["03", "02"].map((day) =>
+    new Author().post({
+      photoHash: hash,
+      createdAt: `2026-01-${day}T00:00:00.000Z`,
+    }),
+  );
+  await server.upload([repost, original]);
+  await server.call(`PUT /media/${hash}`, bytes);
+  await server.publish(hide(repost));
+  expect(await server.status(`GET /media/${hash}`)).toBe(200);
+  await server.publish(hide(original));
+  expect(await server.status(`GET /media/${hash}`)).toBe(404);
+});
+
 test("a photo whose post was taken down before it arrived cannot come in under another", async () => {
   const server = await servers.start();
   const { bytes, hash } = testJpeg();

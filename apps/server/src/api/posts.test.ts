@@ -87,6 +87,25 @@ test("neither a fast clock pins a post on top, nor an unset one buries it", asyn
   );
 });
 
+test("posts from a wrong clock keep their order when sent newest first", async () => {
+  const server = await servers.start();
+  const posts = [3, 2, 1].map((day) =>
+    author.post({ createdAt: `1970-01-0${day}T00:00:00.000Z` }),
+  );
+  await server.upload(posts);
+  expect(await server.feedIds()).toEqual(posts.map(idOf));
+});
+
+test("pages run newest first, in whatever order their posts arrived", async () => {
+  const server = await servers.start();
+  const posts = Array.from({ length: 120 }, (_, i) =>
+    new Author().post({ createdAt: minutesAgo(i + 1) }),
+  );
+  for (const turn of [1, 0, 2])
+    await server.upload(posts.filter((_, i) => i % 3 === turn));
+  expect(await server.feedIds()).toEqual(posts.map(idOf));
+});
+
 test("paging while posts arrive repeats none and skips none that was there", async () => {
   const server = await servers.start();
   const times = [minutesAgo(1), minutesAgo(2), minutesAgo(3)];

@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 import { until } from "@osf/core/sync/testing";
@@ -51,4 +51,12 @@ test("a file that is not a database is named, and left as it was", async () => {
     `Could not open the database in ${dataDir}`,
   );
   expect(readFileSync(sqlitePath(dataDir), "utf8")).toBe(contents);
+});
+
+test("only its owner can read a new database, whoever made the folder", async () => {
+  const { dataDir } = (await servers.start()).location;
+  const modes = readdirSync(dataDir).map(
+    (name) => statSync(join(dataDir, name)).mode & 0o777,
+  );
+  expect(modes).toEqual([0o600, 0o600, 0o600]);
 });

@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { appendFileSync, existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { SqliteAdapter, SqliteDialect } from "kysely";
@@ -23,7 +23,10 @@ export function sqlitePath(dataDir: string): string {
 
 export function sqliteDialect(dataDir: string): Dialect {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Sqlite(sqlitePath(dataDir));
+  const path = sqlitePath(dataDir);
+  // It holds reports and queues, and a folder made by hand is open to all.
+  if (!existsSync(path)) appendFileSync(path, "", { mode: 0o600 });
+  const file = new Sqlite(path);
   file.pragma("journal_mode = WAL");
   // A phone stops offering what was accepted, so it must outlast a power cut.
   file.pragma("synchronous = FULL");

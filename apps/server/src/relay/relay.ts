@@ -1,6 +1,7 @@
 import { RELAY_UNAUTHORIZED, tokenSchema } from "@osf/core/sync/wire";
 import { Server } from "socket.io";
 import { findSession } from "../db/repositories/accounts";
+import { limitHandshakes } from "../rateLimit";
 import { Connection } from "./connection";
 import { sharedAdapter } from "./sharedAdapter";
 import type { Context } from "../context";
@@ -18,23 +19,25 @@ interface BetweenInstances {
 
 /** Carries sealed envelopes between linked profiles, on any instance. */
 export class Relay {
-  readonly io = new Server<
+  readonly io: Server<
     DefaultEventsMap,
     DefaultEventsMap,
     BetweenInstances,
     Session
-  >({
-    serveClient: false,
-    maxHttpBufferSize: MAX_PACKET_BYTES,
-    connectTimeout: 10_000,
-    cors: { origin: "*" },
-  });
+  >;
   private readonly byAccount = new Map<string, Map<Socket, Connection>>();
 
   constructor(
     private readonly context: Context,
     private readonly pool: Pool | undefined,
   ) {
+    this.io = new Server({
+      serveClient: false,
+      maxHttpBufferSize: MAX_PACKET_BYTES,
+      connectTimeout: 10_000,
+      cors: { origin: "*" },
+      allowRequest: limitHandshakes(context),
+    });
     if (pool) {
       this.io.adapter(
         sharedAdapter(pool, {

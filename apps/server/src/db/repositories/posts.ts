@@ -11,6 +11,8 @@ import type { UploadResult } from "@osf/core/sync/wire";
 
 type Post = Verified<"post">;
 
+const dateOf = ({ body }: Post) => Date.parse(body.createdAt);
+
 /** Stores a batch whole or not at all, and says what became of each post. */
 export async function addPosts(
   write: Write,
@@ -36,13 +38,16 @@ export async function addPosts(
   const isTakenDown = ({ id, body }: Post) =>
     takedowns.standingOf(id, body.authorKey) === "takenDown";
 
+  // Phones send newest first. `seq` breaks ties in the feed, as between posts
+  // from a wrong clock, and tells a photo's first post from its reposts.
+  const oldestFirst = [...posts].sort((a, b) => dateOf(a) - dateOf(b));
   // One that is taken down is kept too: its photo must not return under another.
-  const rows = posts.map((post) => ({
+  const rows = oldestFirst.map((post) => ({
     id: post.id,
     author_key: post.body.authorKey,
     room_id: post.body.roomId,
     photo_hash: post.body.photoHash,
-    sort_at: now - ageFromDate(Date.parse(post.body.createdAt), now),
+    sort_at: now - ageFromDate(dateOf(post), now),
     taken_down: isTakenDown(post) ? (1 as const) : (0 as const),
     record: toStored(post.record),
   }));
@@ -53,15 +58,16 @@ export async function addPosts(
     .returning("id")
     .execute();
   const fresh = new Set(inserted.map(({ id }) => id));
+  const stored = new Map(rows.map(({ id, record }) => [id, record]));
+  for (const id of fresh) write.charge(storedSize(stored.get(id)!));
   const missing = await missingPhotos(
     tx,
     posts.flatMap(({ body }) => body.photoHash ?? []),
   );
 
-  return posts.map((post, i): UploadResult => {
+  return posts.map((post): UploadResult => {
     const { id, body } = post;
     const isNew = fresh.delete(id);
-    if (isNew) write.charge(storedSize(rows[i]!.record));
     if (isTakenDown(post))
       return {
         id,
