@@ -21,6 +21,7 @@ interface PostOptions extends InFolder {
 }
 
 const MAX_REASONS_SHOWN = 20;
+const POSTS_PER_WRITE = 64;
 
 const printJson = (value: object) => print(JSON.stringify(value));
 
@@ -61,10 +62,16 @@ export function feed({ data, json }: InFolder & { json?: boolean }) {
   return withPeer(data, async (phone) => {
     const rows = phone.feed.rows({ kind: "all" });
     if (rows.length === 0 && !json) say("No posts yet.");
-    for (const { id } of rows) {
-      const held = phone.feed.post(id);
-      if (held) await print(json ? postAsJson(held) : postAsText(held));
-      else say(`The stored copy of post ${id} is damaged.`);
+    for (let start = 0; start < rows.length; start += POSTS_PER_WRITE) {
+      const lines = rows
+        .slice(start, start + POSTS_PER_WRITE)
+        .flatMap(({ id }) => {
+          const held = phone.feed.post(id);
+          if (held) return json ? postAsJson(held) : postAsText(held);
+          say(`The stored copy of post ${id} is damaged.`);
+          return [];
+        });
+      if (lines.length > 0) await print(lines.join("\n"));
     }
   });
 }

@@ -76,8 +76,17 @@ export class Feed {
     if (!entry || !record) return undefined;
     const { authorKey, photoHash } = entry;
     const dateOffset = timeline.dateOffset();
+    const body = readBody<"post">(record);
+    // Named one by one: a spread ahead of this many keys is several times slower.
     return {
-      ...readBody<"post">(record),
+      text: body.text,
+      links: body.links,
+      source: body.source,
+      areaLabel: body.areaLabel,
+      createdAt: body.createdAt,
+      roomId: body.roomId,
+      authorKey,
+      photoHash,
       id,
       record,
       shownAt: shownAtOf(entry, dateOffset),
