@@ -1,10 +1,11 @@
 import { mayTravel } from "../travelRules";
 import { demand } from "../violation";
 import { batchEncoding } from "../wire/batch";
-import { inMask, MAX_KEYS } from "../wire/messages";
+import { inMask } from "../wire/messages";
 import { COST } from "../workMeter";
 import { BatchBuilder } from "./batchBuilder";
 import { OfferQueue, rankOf } from "./offerQueue";
+import { PagePace } from "./pagePace";
 import { PassTally } from "./passTally";
 import { MAX_OPEN_PAGES, MAX_UNCONFIRMED_BATCHES } from "./windows";
 import type { Item } from "../catalogue";
@@ -14,14 +15,6 @@ import type { OrderedOffers } from "./offerOrder";
 import type { Lane } from "./offerQueue";
 import type { Message } from "../wire/messages";
 
-// Enough to keep a link full. Urgent lanes may open more.
-const USUAL_OPEN_PAGES = 3;
-/** Bluetooth cannot carry a whole page this soon. */
-const FAST_PAGE_MS = 250;
-const FEWEST_KEYS = 4;
-const FIRST_KEYS = 16;
-const QUICK_PAGE_MS = 2_000;
-const SLOW_PAGE_MS = 6_000;
 const GUESSED_SAFETY_UPDATES = 8;
 const MAX_MENTIONED = 65_536;
 
@@ -32,8 +25,7 @@ interface Page {
   offeredAt: number;
   /** What is still to be sent. Undefined until the neighbour has pulled. */
   unsent?: Item[];
-  /** As many were pulled as a page can hold. */
-  isFull?: boolean;
+  pulled?: number;
   /** Pulled, and not yet confirmed as stored. */
   uncounted: Set<Item>;
 }
@@ -47,9 +39,8 @@ export class RecordSender {
   private readonly unconfirmed: { page: Page; last: boolean }[] = [];
   /** Keys that either side has offered, and so that need no offer now. */
   private readonly mentioned = new Set<string>();
+  private readonly pace = new PagePace();
   private pageCount = 0;
-  private pageSize = FIRST_KEYS;
-  private mostOpen = USUAL_OPEN_PAGES;
 
   constructor(private readonly link: Link) {
     this.tally = new PassTally(link);
@@ -107,7 +98,8 @@ export class RecordSender {
     const { clock } = this.link.phone.ports;
     for (let lane; (lane = this.queue.first());) {
       const urgent = rankOf(lane) <= rankOf("own");
-      if (this.pages.size >= (urgent ? MAX_OPEN_PAGES : this.mostOpen)) return;
+      if (this.pages.size >= (urgent ? MAX_OPEN_PAGES : this.pace.openPages))
+        return;
       const items = this.takeItems(lane);
       if (items.length === 0) return this.pauseBriefly();
       const number = this.pageCount++;
@@ -151,7 +143,7 @@ export class RecordSender {
     demand(page && !page.unsent, "a pull for nothing that was offered");
     page.unsent = inMask(page.items, mask);
     page.uncounted = new Set(page.unsent);
-    page.isFull = page.unsent.length === MAX_KEYS;
+    page.pulled = page.unsent.length;
     if (page.unsent.length === 0) this.pages.delete(number);
     if (page.lane === "guess" && page.unsent.length < page.items.length / 4)
       this.queue.lane("guess").replace([]);
@@ -169,8 +161,7 @@ export class RecordSender {
     if (!last) return;
     this.pages.delete(page.number);
     const tookMs = phone.ports.clock.uptime() - page.offeredAt;
-    this.fitPagesTo(tookMs);
-    this.fitWindowTo(tookMs, page);
+    this.pace.pageEnded(page.pulled!, tookMs);
   }
 
   onAgain({ keys }: Message<"again">): void {
@@ -184,7 +175,7 @@ export class RecordSender {
     const { store } = this.link.phone;
     return this.queue.take(
       lane,
-      this.pageSize,
+      this.pace.keys,
       (item) =>
         (lane === "again" || !this.mentioned.has(item.key)) &&
         mayTravel(store, item),
@@ -193,20 +184,5 @@ export class RecordSender {
 
   private pauseBriefly(): void {
     this.link.track(this.link.meter.spent(1_000 * COST.visit));
-  }
-
-  /** On a slow link, small pages lose less to a drop and hold claims less long. */
-  private fitPagesTo(tookMs: number): void {
-    if (tookMs < QUICK_PAGE_MS)
-      this.pageSize = Math.min(MAX_KEYS, this.pageSize * 2);
-    if (tookMs > SLOW_PAGE_MS)
-      this.pageSize = Math.max(FEWEST_KEYS, this.pageSize / 2);
-  }
-
-  /** On a fast link, more pages keep both sides and the verifiers busy at once. */
-  private fitWindowTo(tookMs: number, { isFull }: Page): void {
-    if (tookMs > 2 * FAST_PAGE_MS) this.mostOpen = USUAL_OPEN_PAGES;
-    else if (isFull && tookMs < FAST_PAGE_MS)
-      this.mostOpen = Math.min(MAX_UNCONFIRMED_BATCHES, this.mostOpen + 1);
   }
 }

@@ -21,7 +21,7 @@ const unseenIphone = { advertisedToken: undefined, visit: undefined };
 
 test("three quick retries are followed by rests, all jittered and bounded", () => {
   const delays = [1, 2, 3, 4, 5, 2000].map((n) => retryDelayMs(n, 0));
-  expect(delays).toEqual([500, 1000, 2000, 10_000, 20_000, 120_000]);
+  expect(delays).toEqual([500, 1000, 2000, 5000, 10_000, 120_000]);
   expect(retryDelayMs(1, 1)).toBe(750);
 });
 

@@ -1,6 +1,6 @@
 const QUICK_RETRIES = 3;
 const FIRST_RETRY_MS = 500;
-const FIRST_REST_MS = 10_000;
+const FIRST_REST_MS = 5000;
 const LONGEST_REST_MS = 120_000;
 
 /**
