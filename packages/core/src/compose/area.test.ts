@@ -97,6 +97,11 @@ test.each([
   expect(() => cleanArea(typed)).toThrow(failing(code));
 });
 
+test("a pair with three places after decimal commas is rounded among words", () => {
+  expect(cleanArea("near 51,507 -0,127")).toBe(`near ${LONDON}`);
+  expect(cleanArea("Flats 101,102 and 103")).toBe("Flats 101,102 and 103");
+});
+
 test("a name is not a coordinate pair", () => {
   expect(areaFromCoordinates("-33,151")).toBe("-33.00,151.00 ±1 km");
   expect(() => areaFromCoordinates("Camden")).toThrow(

@@ -10,7 +10,7 @@ const ONLY_PADDING = /^(?:[ ()[\]@"'.,;]|geo:|± *1 *km)*$/i;
 const MAP_LINK = /^ *(?:https?:\/\/|geo:)\S+ *$/i;
 // Finer than a kilometre: decimals, minutes of arc, or a plus code.
 const EXACT_POSITION =
-  /\d\.\d{3}|\d,\d{4}|\d *° *\d|\d[ :]\d\d?[ :.]\d\d? *[NS]\b|\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2}/i;
+  /\d\.\d{3}|\d,\d{4}|\b\d\d?,\d{3}\D{1,4}\d{1,3},\d{3}|\d *° *\d|\d[ :]\d\d?[ :.]\d\d? *[NS]\b|\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2}/i;
 
 function angleOf(degrees: number): Angle {
   if (!Number.isFinite(degrees)) refuse("area_out_of_range");

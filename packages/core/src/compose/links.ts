@@ -4,9 +4,13 @@ import { linkTarget } from "./linkTarget";
 
 // Copying from right-to-left text or a chat brings these along unseen.
 const UNSEEN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
-const WRAPPED = /^[<"'“‘«](.*)[>"'”’»]$/;
+const WRAPPED = /^[<("'“‘«](.*)[>)"'”’»]$/;
 // Also as mistyped: `https//`, `https:/` and `https:\\`.
 const WEB_SCHEME = /^(https?)(?::[/\\]*|\/\/)/i;
+// A whole link, pasted after a scheme that was already typed.
+const SPARE_SCHEME = /^https?:\/\/(?=https?:\/\/)/i;
+// Browsers parse `example,org` and `example..org`, but no site is there.
+const REACHABLE_HOST = /^(?:\[|[\w-]+(?:\.[\w-]+)*\.?(?::\d+)?$)/;
 // Unlike `example.org:8080`, which is a host and its port.
 const OTHER_SCHEME = /^(?:[a-z][a-z0-9+-]*:|[a-z][a-z0-9+.-]*:\/\/)/i;
 const BARE_ADDRESS = /^www\.|^[^/@:]+\.[^/@:.\d]{2,}(:\d+)?\//i;
@@ -26,7 +30,7 @@ function withScheme(link: string): string {
 
 /** The link as it will be signed, or null for a blank. Throws a `Failure`. */
 export function cleanLink(typed: string): string | null {
-  const tidied = tidy(typed);
+  const tidied = tidy(typed).replace(SPARE_SCHEME, "");
   if (!tidied) return null;
   const hasScheme = WEB_SCHEME.test(tidied);
   if (!hasScheme && OTHER_SCHEME.test(tidied)) refuse("link_not_web");
@@ -34,6 +38,7 @@ export function cleanLink(typed: string): string | null {
   if (/\s/.test(link)) refuse("link_has_space");
   const target = linkTarget(link) ?? refuse("link_invalid");
   if (target.hadLogin) refuse("link_has_login");
+  if (!REACHABLE_HOST.test(target.host)) refuse("link_invalid");
   // A lone word or number would pass as a host, and is far likelier a slip.
   if (!hasScheme && !/^[^/?#]+[.。．][^/?#.]/.test(link.slice(8)))
     refuse("link_invalid");
