@@ -63,6 +63,15 @@ const bodies = ({ store: { posts } }) =>
   [...posts.entries().keys()].map((id) => readBody(posts.record(id)));
 
 describe("publishPost", () => {
+  test("hashes its photo once", async () => {
+    const phone = await testPhone();
+    const hash = jest.spyOn(phone.ports.crypto, "contentHash");
+    await publishPost(phone, { text: "Flooded", photo: photo.jpeg });
+    const hashed = hash.mock.calls.filter(([bytes]) => bytes === photo.jpeg);
+    hash.mockRestore();
+    expect(hashed).toHaveLength(1);
+  });
+
   test("signs what was typed, cleaned, with its photo", async () => {
     const phone = await testPhone();
     const text = "Cafe\u0301 open\r\nمی\u200cخواهم 👩\u200d👩\u200d👧";

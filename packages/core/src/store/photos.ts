@@ -97,7 +97,9 @@ export class Photos {
     contact: number,
   ): Promise<PhotoOutcome> {
     return this.inTurn(async () =>
-      this.isWanted(hash) ? this.store(hash, bytes, contact) : "unwanted",
+      this.isWanted(hash)
+        ? this.storeIfSigned(hash, bytes, contact)
+        : "unwanted",
     );
   }
 
@@ -120,7 +122,7 @@ export class Photos {
         await this.partials.append(hash, total, bytes, this.timeline.now());
         return "partial";
       }
-      const outcome = await this.store(
+      const outcome = await this.storeIfSigned(
         hash,
         concatBytes(await this.partials.read(hash), bytes),
         contact,
@@ -197,14 +199,22 @@ export class Photos {
     }
   }
 
+  private async storeIfSigned(
+    hash: string,
+    bytes: Uint8Array,
+    contact: number,
+  ): Promise<PhotoOutcome> {
+    const isSigned = toHex(await this.crypto.contentHash(bytes)) === hash;
+    return isSigned ? this.store(hash, bytes, contact) : "corrupt";
+  }
+
   private async store(
     hash: string,
     bytes: Uint8Array,
     contact: number,
   ): Promise<PhotoOutcome> {
     const size = attachablePhotoSize(bytes);
-    if (!size || toHex(await this.crypto.contentHash(bytes)) !== hash)
-      return "corrupt";
+    if (!size) return "corrupt";
     await this.sweepOnce();
     if (this.countsAgainstCap(hash)) await this.makeRoom(bytes.length);
     const file = newPhotoFileName(this.crypto);
