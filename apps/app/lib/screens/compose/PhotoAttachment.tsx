@@ -1,6 +1,6 @@
 import { Failure } from "@osf/core/failure";
 import { PhotoFailure } from "@osf/core/photos";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Banner, Card, ProgressBar, Row, Text } from "../../components";
 import { radios } from "../../platform/radios";
 import { useCompose } from "../../state/compose";
@@ -49,25 +49,31 @@ export function PhotoStatus({ step, error }: PhotoPicking) {
 /** Compact, so that the text stays in view. The review shows it whole. */
 export function PhotoAttachment({ composer }: { composer: Composer }) {
   const photo = useCompose(({ draft }) => draft.photo);
+  // Beside the thumbnail, large text would get one word to a line.
+  const stacked = useWindowDimensions().fontScale > 1.3;
   if (!photo) return null;
   const { jpeg, width, height } = photo;
+  const facts = (
+    <>
+      <Text variant="label">{words.facts(width, height, jpeg.length)}</Text>
+      <Text variant="caption" color="muted">
+        {words.stripped}
+      </Text>
+    </>
+  );
   return (
     <Card style={styles.card}>
       <Row gap="md">
         <View style={styles.thumbnail}>
           <PostPhoto cropped bytes={jpeg} width={1} height={1} />
         </View>
-        <View style={styles.facts}>
-          <Text variant="label">{words.facts(width, height, jpeg.length)}</Text>
-          <Text variant="caption" color="muted">
-            {words.stripped}
-          </Text>
-        </View>
+        <View style={styles.facts}>{!stacked && facts}</View>
         <RemoveButton
           label={words.remove}
           onPress={() => composer.edit({ photo: null })}
         />
       </Row>
+      {stacked && <View style={styles.below}>{facts}</View>}
     </Card>
   );
 }
@@ -76,5 +82,6 @@ const styles = StyleSheet.create({
   progress: { gap: space.xs, paddingHorizontal: space.xs },
   card: { padding: space.sm, paddingRight: 0 },
   thumbnail: { width: "30%", maxWidth: 160 },
+  below: { paddingRight: space.sm },
   facts: { flex: 1, marginRight: -space.md },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Input, Row } from "../../components";
 import { space, typography } from "../../theme";
 import { RemoveButton } from "./RemoveButton";
@@ -22,6 +22,8 @@ export function RemovableField({
   ...input
 }: Props) {
   const field = useRef<TextInput>(null);
+  const labelHeight =
+    typography.label.lineHeight * useWindowDimensions().fontScale;
   const [typing, setTyping] = useState(false);
   const answered = useRef(attempts);
   useEffect(() => {
@@ -46,7 +48,10 @@ export function RemovableField({
       <RemoveButton
         label={removeLabel}
         onPress={onRemove}
-        style={styles.remove}
+        style={{
+          marginTop: labelHeight + space.xs + 2,
+          marginRight: -space.sm,
+        }}
       />
     </Row>
   );
@@ -55,8 +60,4 @@ export function RemovableField({
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start" },
   input: { flex: 1 },
-  remove: {
-    marginTop: typography.label.lineHeight + space.xs + 2,
-    marginRight: -space.sm,
-  },
 });
