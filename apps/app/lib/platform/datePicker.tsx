@@ -1,7 +1,8 @@
 import NativePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import { format, parseISO } from "date-fns";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { Platform } from "react-native";
 import { Button } from "../components";
 import { text } from "../text";

@@ -1,7 +1,7 @@
 import { Failure } from "@osf/core/failure";
 import { LIMITS } from "@osf/core/records";
 import { createRoom } from "@osf/core/rooms";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { useState } from "react";
 import {
   Button,

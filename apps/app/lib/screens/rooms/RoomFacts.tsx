@@ -1,4 +1,4 @@
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import { Chip, Row } from "../../components";
 import { text } from "../../text";
 import { Detail } from "../post/Detail";
