@@ -1,4 +1,3 @@
-import pLimit from "p-limit";
 import * as z from "zod";
 import { fromBase64, fromUtf8, isBase64, toHex } from "../bytes";
 import { describeError, Failure } from "../failure";
@@ -35,8 +34,6 @@ export interface BundleReport {
 }
 
 const MAX_TEXT_BYTES = 1_000_000;
-// Overlaps reading with checking, and bounds what is unpacked at one time.
-const FOLDERS_AT_ONCE = 8;
 const KNOWN_FILES: readonly string[] = Object.values(FILES);
 const relatedLineSchema = recordJsonSchema.extend({
   key: publicKeySchema.optional(),
@@ -229,16 +226,12 @@ export async function verifyBundle(
       `A bundle holds at most ${BUNDLE_LIMITS.posts} posts.`,
     );
 
-  const inTurn = pLimit(FOLDERS_AT_ONCE);
-  const results = await Promise.all(
-    [...folders].map((folder) =>
-      inTurn(async () => ({
-        folder,
-        ...(await new FolderCheck(crypto, safetyKeys)
-          .run(files, folder)
-          .catch((error) => ({ problem: describeError(error) }))),
-      })),
-    ),
-  );
+  const results: BundleReport["results"] = [];
+  for (const folder of folders) {
+    const outcome = await new FolderCheck(crypto, safetyKeys)
+      .run(files, folder)
+      .catch((error) => ({ problem: describeError(error) }));
+    results.push({ folder, ...outcome });
+  }
   return { results, unchecked };
 }
