@@ -70,3 +70,28 @@ test("on a wide screen a sidebar stays beside every screen", async ({
   }
   await expectAccessible(page);
 });
+
+test("a pressed button shrinks, unless motion is reduced", async ({
+  phone: { page },
+}) => {
+  const write = button(page, "Write a post");
+  const look = () =>
+    write.evaluate((element) => {
+      const { opacity, transform } = getComputedStyle(element);
+      return {
+        dimmed: Number(opacity) < 1,
+        shrunk: new DOMMatrix(transform).a < 1,
+      };
+    });
+  for (const reducedMotion of ["no-preference", "reduce"]) {
+    await page.emulateMedia({ reducedMotion });
+    await write.hover();
+    await page.mouse.down();
+    await expect
+      .poll(look)
+      .toEqual({ dimmed: true, shrunk: reducedMotion !== "reduce" });
+    await page.mouse.move(0, 0);
+    await page.mouse.up();
+    await expect.poll(look).toEqual({ dimmed: false, shrunk: false });
+  }
+});
