@@ -13,8 +13,6 @@ const BENCH_PACKAGES = [
   "e2e",
 ];
 
-const OSF = "apps/cli/dist/osf.mjs";
-
 const build = () =>
   run("turbo", ["run", "build", "--output-logs=new-only"], TO_STANDARD_ERROR);
 
@@ -37,7 +35,7 @@ const TASKS = {
   bench,
   start(args) {
     build();
-    run("node", [OSF, "demo", ...args]);
+    run("node", ["apps/cli/dist/osf.mjs", "demo", ...args]);
   },
   test() {
     ensureOpenssl();
@@ -65,18 +63,13 @@ const TASKS = {
 };
 
 const [task, ...args] = process.argv.slice(2);
-// `npx osf` in the repository prepares it again before every command.
-const isRunningBuiltOsf =
-  task === "prepare" &&
-  process.env.npm_command === "exec" &&
-  existsSync(join(ROOT, OSF));
 if (
   task === "prepare" &&
   process.env.npm_config_user_agent?.startsWith("pnpm")
 ) {
   if (existsSync(join(ROOT, ".git")) && !process.env.CI)
     run("husky", [], TO_STANDARD_ERROR);
-} else if (!isRunningBuiltOsf) {
+} else {
   install();
   TASKS[task](args);
 }
