@@ -1,5 +1,4 @@
 import { spawnSync } from "node:child_process";
-import { existsSync } from "node:fs";
 import { delimiter, dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -29,15 +28,3 @@ export function run(command, args, options = {}) {
 
 /** Keeps standard output for results, such as `npm pack`'s file name. */
 export const TO_STANDARD_ERROR = { stdio: ["ignore", 2, 2] };
-
-export function findOnPath(names) {
-  const folders = process.env.PATH.split(delimiter);
-  return names
-    .flatMap((name) =>
-      folders.flatMap((folder) => [
-        join(folder, name),
-        join(folder, `${name}.exe`),
-      ]),
-    )
-    .find(existsSync);
-}
